@@ -1,0 +1,22 @@
+import type { LiveActivityContent, LiveActivityProps } from '@tukki/transit';
+
+import type { Unsubscribe } from './notifications';
+
+export interface FinalContent {
+  props: LiveActivityProps;
+  dismissAtMs: number;
+}
+
+/** A Live Activity on iOS and an ongoing notification on Android. */
+export interface LiveActivityService {
+  /** Resolves to the activity's id, or to null when the rider has turned Live Activities off. */
+  start: (content: LiveActivityContent) => Promise<string | null>;
+  /** Like `end`, does nothing when the activity has already ended. */
+  update: (activityId: string, content: LiveActivityContent) => Promise<void>;
+  /** Removes the activity, at once unless `finalContent` is given. */
+  end: (activityId: string, finalContent?: FinalContent) => Promise<void>;
+  /** Reports the current push token of each running activity, then every new or rotated one. */
+  addTokenListener: (listener: (activityId: string, token: string) => void) => Unsubscribe;
+  /** Also reports, once, the last tap that had no listener, such as the one that launched the app. */
+  addTappedListener: (listener: (trackingId: string) => void) => Unsubscribe;
+}

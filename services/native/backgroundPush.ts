@@ -1,0 +1,27 @@
+import * as Notifications from 'expo-notifications';
+import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
+
+import type { TrackingNotificationData } from '../notifications';
+import { getOngoingNotificationId } from './ongoingNotification';
+
+const TASK_NAME = 'tracking-push';
+
+/**
+ * Runs for every push that Android receives, with the app open or closed. Call it at the top level
+ * of the entry module, since Android starts the task without rendering the app.
+ */
+export async function registerBackgroundPushTask(
+  recordServerOwnership: (trackingId: string) => Promise<void>,
+): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  TaskManager.defineTask<Notifications.NotificationTaskPayload>(TASK_NAME, async ({ data }) => {
+    if ('actionIdentifier' in data || !data.data.dataString) return;
+    const { kind, trackingId } = JSON.parse(data.data.dataString) as TrackingNotificationData;
+    if (kind === 'end') {
+      await Notifications.dismissNotificationAsync(getOngoingNotificationId(trackingId));
+    }
+    await recordServerOwnership(trackingId);
+  });
+  await Notifications.registerTaskAsync(TASK_NAME);
+}

@@ -1,0 +1,35 @@
+import { ANDROID_CHANNEL_IDS, type LiveActivityContent } from '@tukki/transit';
+import * as Notifications from 'expo-notifications';
+
+import type { LiveActivityService } from '../liveActivity';
+
+/** Equals the tag of the server's updates, which therefore replace the notification in place. */
+export function getOngoingNotificationId(trackingId: string): string {
+  return `${trackingId}:ongoing`;
+}
+
+function displayContent({ props, ongoingText }: LiveActivityContent): Promise<string> {
+  const { trackingId } = props;
+  return Notifications.scheduleNotificationAsync({
+    identifier: getOngoingNotificationId(trackingId),
+    // Not sticky, unlike the server's: a closed app cannot remove it, so the rider must be able to.
+    content: {
+      ...ongoingText,
+      data: { kind: 'ongoing', trackingId },
+      sound: false,
+      autoDismiss: false,
+    },
+    trigger: { channelId: ANDROID_CHANNEL_IDS.tracking },
+  });
+}
+
+/** It uses the device's push token, and `NotificationService` reports its taps. */
+export const androidLiveActivity: LiveActivityService = {
+  start: displayContent,
+  async update(_activityId, content) {
+    await displayContent(content);
+  },
+  end: (activityId) => Notifications.dismissNotificationAsync(activityId),
+  addTokenListener: () => () => undefined,
+  addTappedListener: () => () => undefined,
+};
