@@ -1,0 +1,5 @@
+export interface Session {
+  accreditationNumber: string;
+  token: string;
+  expiresAt: string;
+}

@@ -1,0 +1,6 @@
+/** Encrypted storage. On iOS its items outlive an uninstall. */
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}

@@ -1,0 +1,46 @@
+import type { FeedSnapshot } from '@/models/feed';
+
+import { createDeviceValue } from './deviceStorage';
+import { decodeFeedSnapshot, encodeFeedSnapshot } from './feedCodec';
+
+/** Android's AsyncStorage accepts a value above 2 MB, and then cannot read it. */
+const MAX_ENCODED_LENGTH = 1_900_000;
+const CACHE_VERSION = 1;
+
+/** The whole snapshot is one item, so that it is replaced atomically. */
+const storedSnapshot = createDeviceValue<string>('feed', CACHE_VERSION);
+/** The latest confirmation of the stored snapshot, so that a 304 does not rewrite it. */
+const storedValidation = createDeviceValue<Omit<FeedSnapshot, 'feed'>>(
+  'feedValidation',
+  CACHE_VERSION,
+);
+
+/** Returns the cached feed. A cache that cannot be read is removed. */
+export async function readFeedCache(): Promise<FeedSnapshot | null> {
+  try {
+    const [text, validation] = await Promise.all([storedSnapshot.read(), storedValidation.read()]);
+    if (text !== null) {
+      const snapshot = decodeFeedSnapshot(text);
+      return validation?.etag === snapshot.etag ? { ...snapshot, ...validation } : snapshot;
+    }
+  } catch {
+    // Falls through to the removal.
+  }
+  await Promise.allSettled([storedSnapshot.remove(), storedValidation.remove()]);
+  return null;
+}
+
+/** Rejects, and leaves the previous cache in place, when `snapshot` cannot be stored. */
+export async function writeFeedCache(snapshot: FeedSnapshot, signal: AbortSignal): Promise<void> {
+  const { etag, updatedAtMs } = snapshot;
+  const validation = await storedValidation.read();
+  if (signal.aborted) return;
+  if (etag === null || validation?.etag !== etag) {
+    const text = encodeFeedSnapshot(snapshot);
+    if (text.length > MAX_ENCODED_LENGTH) {
+      throw new RangeError(`encoded feed length ${text.length} exceeds ${MAX_ENCODED_LENGTH}`);
+    }
+    await storedSnapshot.write(text);
+  }
+  if (!signal.aborted) await storedValidation.write({ etag, updatedAtMs });
+}

@@ -1,0 +1,92 @@
+import type { Session } from '@/models/session';
+import { createSession } from '@/services/api/auth';
+import { getServerNowMs, serverClock } from '@/services/api/serverClock';
+import { clearDeviceStorage, createDeviceValue } from '@/services/storage/deviceStorage';
+import { createStoredValue, type StoredValue } from '@/services/storage/storedValue';
+import type { AppServices } from '@/services/types';
+
+import { resetStores } from './createPersistedStore';
+import { feedQuery } from './feedQuery';
+import { useFleetStore } from './fleetStore';
+import { queueRevocation, sendPendingRevocations } from './pendingRevocations';
+import { queryClient } from './queryClient';
+import { useSessionStore } from './sessionStore';
+import { dismissToast } from './toastStore';
+
+/** An uninstall removes this marker but, on iOS, not the session in the keychain. */
+const storedInstallationMarker = createDeviceValue<true>('installation', 1);
+const storedClockOffset = createDeviceValue<number | null>('clockOffset', 1);
+
+function getStoredSession({ secureStorage }: AppServices): StoredValue<Session> {
+  return createStoredValue(secureStorage, { name: 'session', version: 1 });
+}
+
+/** Keeps the server time right after an offline restart. Nothing is stored while signed out. */
+export async function saveClockOffset(): Promise<void> {
+  if (!useSessionStore.getState().session) return;
+  await storedClockOffset.write(serverClock.getState().offsetMs).catch(() => undefined);
+}
+
+/** Removes what belongs to one rider. A step that fails does not keep the others from running. */
+async function clearRiderData(services: AppServices): Promise<void> {
+  await queryClient.cancelQueries();
+  await Promise.allSettled([getStoredSession(services).remove()]);
+  resetStores('session');
+  useFleetStore.setState(useFleetStore.getInitialState());
+  dismissToast();
+  const feedSnapshot = queryClient.getQueryData(feedQuery.queryKey);
+  queryClient.clear();
+  queryClient.setQueryData(feedQuery.queryKey, feedSnapshot, { updatedAt: 0 });
+}
+
+/** Loads the stored session. One left by a previous installation is revoked instead. */
+export async function restoreSession(services: AppServices): Promise<void> {
+  const [session, isSameInstallation, offsetMs] = await Promise.all([
+    getStoredSession(services).read(),
+    storedInstallationMarker.read(),
+    storedClockOffset.read(),
+  ]);
+  serverClock.setState({ offsetMs });
+  if (session && isSameInstallation) {
+    useSessionStore.setState({ session });
+    return;
+  }
+  if (session) await queueRevocation(services.secureStorage, session.token);
+  await clearRiderData(services);
+}
+
+/** Rejects with `ApiError`. When the session cannot be stored, it lasts until the app closes. */
+export async function signIn(services: AppServices, accreditationNumber: string): Promise<void> {
+  const session = await createSession(accreditationNumber);
+  await Promise.allSettled([
+    storedInstallationMarker.write(true),
+    getStoredSession(services).write(session),
+  ]);
+  useSessionStore.setState({ session, hasExpired: false });
+  await saveClockOffset();
+  void sendPendingRevocations(services.secureStorage);
+}
+
+/** Returns to Sign-in. Favourites, settings and the cached feed stay. */
+export async function expireSession(services: AppServices): Promise<void> {
+  useSessionStore.setState({ session: null, hasExpired: true });
+  await clearRiderData(services);
+}
+
+export async function expireSessionIfDue(services: AppServices): Promise<void> {
+  const { session } = useSessionStore.getState();
+  if (session && Date.parse(session.expiresAt) <= getServerNowMs()) await expireSession(services);
+}
+
+/** Wipes all local data. Only the token remains, until the server has revoked it. */
+export async function signOut(services: AppServices): Promise<void> {
+  const { session } = useSessionStore.getState();
+  if (!session) return;
+  useSessionStore.setState({ session: null, hasExpired: false });
+  resetStores('device');
+  await Promise.allSettled([queueRevocation(services.secureStorage, session.token)]);
+  await clearRiderData(services);
+  queryClient.clear();
+  void sendPendingRevocations(services.secureStorage);
+  await clearDeviceStorage();
+}

@@ -1,0 +1,37 @@
+import type { LEAD_MINUTES_OPTIONS, Locale } from '@tukki/transit';
+import { getLocales } from 'expo-localization';
+
+import { createPersistedStore } from './createPersistedStore';
+
+export type LeadMinutes = (typeof LEAD_MINUTES_OPTIONS)[number];
+
+interface Settings {
+  locale: Locale;
+  leadMin: LeadMinutes;
+  hasCompletedWelcome: boolean;
+}
+
+/** Returns French or English, whichever the phone lists first; English when it lists neither. */
+function getDeviceLocale(): Locale {
+  const languageCodes = getLocales().map(({ languageCode }) => languageCode);
+  return languageCodes.find((code) => code === 'fr' || code === 'en') ?? 'en';
+}
+
+export const useSettingsStore = createPersistedStore<Settings>({
+  name: 'settings',
+  version: 1,
+  scope: 'device',
+  initialState: { locale: getDeviceLocale(), leadMin: 5, hasCompletedWelcome: false },
+});
+
+export function setLocale(locale: Locale): void {
+  useSettingsStore.setState({ locale });
+}
+
+export function setLeadMin(leadMin: LeadMinutes): void {
+  useSettingsStore.setState({ leadMin });
+}
+
+export function completeWelcome(): void {
+  useSettingsStore.setState({ hasCompletedWelcome: true });
+}
