@@ -14,5 +14,5 @@ export interface LocationService {
   /** Opens the settings in which the rider can turn `access` into `granted`. */
   openSettings(access: LocationAccess): Promise<void>;
   /** Reports foreground positions until the returned function is called. */
-  watchPosition(onPosition: (position: Coordinates) => void, onError: () => void): () => void;
+  watchPosition(onPosition: (position: Coordinates) => void): () => void;
 }

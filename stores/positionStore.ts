@@ -21,7 +21,9 @@ export function setPosition(position: Coordinates | null): void {
 
 export async function refreshLocationAccess(location: LocationService): Promise<void> {
   const access = await location.getAccess().catch((): LocationAccess => 'services_off');
-  usePositionStore.setState(access === 'granted' ? { access } : { access, position: null });
+  if (access !== usePositionStore.getState().access) {
+    usePositionStore.setState({ access, position: null });
+  }
 }
 
 /** Shows the permission dialog while the system allows it, and the phone's settings otherwise. */
