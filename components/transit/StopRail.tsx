@@ -1,0 +1,116 @@
+import { getTextColour } from '@tukki/transit';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADII, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useFontScale';
+import { useTheme } from '@/hooks/useTheme';
+import { joinSpoken } from '@/locales/text';
+
+/** `highlight` is the rider's stop. */
+export type RailMarker = 'stop' | 'highlight' | 'bus';
+
+interface RailProps {
+  lineColour: string;
+  marker?: RailMarker;
+  isFirst?: boolean;
+  isLast?: boolean;
+}
+
+function Rail({ lineColour, marker = 'stop', isFirst, isLast }: RailProps): ReactElement {
+  const { colours } = useTheme();
+  const markerStyles = {
+    stop: [styles.stop, { backgroundColor: colours.surface, borderColor: lineColour }],
+    highlight: [styles.highlight, { backgroundColor: colours.accent, borderColor: colours.text }],
+    bus: [styles.bus, { backgroundColor: lineColour, borderColor: colours.surface }],
+  };
+  return (
+    <View style={styles.rail}>
+      <View style={[styles.track, !isFirst && { backgroundColor: lineColour }]} />
+      <View style={[styles.marker, markerStyles[marker]]}>
+        {marker === 'bus' && (
+          <Icon name="bus" size={14} style={{ color: getTextColour(lineColour) }} />
+        )}
+      </View>
+      <View style={[styles.track, !isLast && { backgroundColor: lineColour }]} />
+    </View>
+  );
+}
+
+interface StopRailRowProps extends RailProps {
+  title: string;
+  subtitle?: string | null;
+  /** Not a control. It moves below the text when the text is large. */
+  trailing?: ReactNode;
+  /** Defaults to the title and the subtitle. */
+  spokenLabel?: string;
+  onPress?: () => void;
+}
+
+/** One stop or bus on a rail in the line's colour. Stack the rows without a gap. */
+export function StopRailRow({
+  title,
+  subtitle,
+  trailing,
+  spokenLabel = joinSpoken(title, subtitle),
+  onPress,
+  ...railProps
+}: StopRailRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const isBus = railProps.marker === 'bus';
+  const content = (
+    <>
+      <Rail {...railProps} />
+      <View style={[styles.content, isLargeText && styles.stackedContent]}>
+        <View style={!isLargeText && styles.text}>
+          <AppText variant={isBus ? 'caption' : 'row'} colour={isBus ? 'textSecondary' : 'text'}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" colour="textSecondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing}
+      </View>
+    </>
+  );
+  return onPress ? (
+    <Touchable label={spokenLabel} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={spokenLabel} style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 48, flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  rail: { width: 28, alignItems: 'center' },
+  track: { flex: 1, width: 4 },
+  marker: {
+    zIndex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginVertical: -1,
+    borderRadius: RADII.round,
+  },
+  stop: { width: 16, height: 16, borderWidth: 4 },
+  highlight: { width: 22, height: 22, borderWidth: 4 },
+  bus: { width: 28, height: 28, borderWidth: 2 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  stackedContent: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+
+interface ScreenTitleProps {
+  title: string;
+  /** Usually an `IconLabel`. */
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** A large title, placed in a screen's content or in its fixed header. */
+export function ScreenTitle({
+  title,
+  subtitle,
+  leading,
+  trailing,
+}: ScreenTitleProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      {leading}
+      <View style={styles.text}>
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        {subtitle}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+});

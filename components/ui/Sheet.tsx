@@ -1,0 +1,97 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADII, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  /** Called by the close button, the backdrop and Android's back button. */
+  onClose: () => void;
+  /** Pass false for a full-height sheet whose children scroll by themselves, without padding. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+export function Sheet({
+  isVisible,
+  title,
+  onClose,
+  isScrollable = true,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { colours } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={title}
+      visible={isVisible}
+      onRequestClose={onClose}
+      animationType="fade"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.backdrop,
+          { backgroundColor: colours.backdrop, paddingTop: insets.top + SPACING.xl },
+        ]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            !isScrollable && styles.fullHeight,
+            { backgroundColor: colours.background },
+          ]}
+        >
+          <View style={styles.header}>
+            <AppText role="heading" variant="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: insets.bottom + SPACING.gutter },
+              ]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end' },
+  sheet: { flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+  fullHeight: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
+  title: { flex: 1 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter },
+});

@@ -1,0 +1,18 @@
+export const common = {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  retry: 'Retry',
+  loading: 'Loading',
+  clearSearch: 'Clear search',
+  openSettings: 'Open settings',
+  errorTitle: 'That didn’t work',
+  errorMessage: 'Something went wrong on our side. Your favourites and alerts are safe.',
+  actionFailed: 'That didn’t work. Try again.',
+  offlineTitle: 'No connection',
+  offlineMessage: 'Connect once to download the timetable. After that it works offline.',
+  stillOffline: 'Still offline. You’re seeing the saved timetable.',
+  storageFull: 'Couldn’t save on this phone. Free up some storage.',
+  lastUpdated: 'Last updated {{time}}',
+  tabs: { Home: 'Home', Map: 'Map', Departure: 'Departure', Assistant: 'Assistant' },
+};

@@ -1,0 +1,3 @@
+export const privacy = {
+  sections: [{ title: 'Your location', body: 'Your location never leaves your phone.' }],
+};

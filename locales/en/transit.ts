@@ -1,0 +1,27 @@
+export const transit = {
+  live: 'Live',
+  scheduled: 'Scheduled',
+  late: 'Late',
+  last: 'Last shuttle',
+  now: 'Now',
+  planned: 'Planned {{time}}',
+  line: 'Line {{name}}',
+  headsign: 'To {{headsign}}',
+  leaveIn: 'Leave in {{duration}}',
+  leaveNow: 'Leave now',
+  tooLateToWalk: 'Too soon to reach on foot',
+  busOnItsWay: 'Bus on its way',
+  notices: 'Service notices',
+  noticeSummary: '{{noticeCount}} notices · {{text}}',
+  removed: {
+    line: 'This line no longer runs',
+    stop: 'This stop is no longer served',
+    message: 'It has been taken out of the timetable.',
+    action: 'Go back',
+  },
+  spoken: {
+    direction: 'Line {{name}} to {{headsign}}',
+    inOneMinute: 'in 1 minute',
+    inMinutes: 'in {{minutes}} minutes',
+  },
+};

@@ -1,0 +1,3 @@
+import type { departure as english } from '../en/departure';
+
+export const departure: typeof english = {};

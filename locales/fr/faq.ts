@@ -1,0 +1,3 @@
+import type { faq as english } from '../en/faq';
+
+export const faq: typeof english = {};

@@ -1,0 +1,32 @@
+import type { formats as english } from '../en/formats';
+
+export const formats: typeof english = {
+  minuteUnit: 'min',
+  minutes: '{{minutes}}\u00a0min',
+  hours: '{{hours}}\u00a0h',
+  hoursAndMinutes: '{{hours}}\u00a0h\u00a0{{minutes}}',
+  meters: '{{meters}}\u00a0m',
+  kilometers: '{{kilometers}}\u00a0km',
+  decimalSeparator: ',',
+  atTime: 'à {{time}}',
+  yesterday: 'hier',
+  today: 'aujourd’hui',
+  tomorrow: 'demain',
+  firstDayOfMonth: '1er',
+  weekdays: ['dimanche', 'lundi', 'mardi', 'mercredi', 'jeudi', 'vendredi', 'samedi'],
+  shortWeekdays: ['dim.', 'lun.', 'mar.', 'mer.', 'jeu.', 'ven.', 'sam.'],
+  months: [
+    'janvier',
+    'février',
+    'mars',
+    'avril',
+    'mai',
+    'juin',
+    'juillet',
+    'août',
+    'septembre',
+    'octobre',
+    'novembre',
+    'décembre',
+  ],
+};

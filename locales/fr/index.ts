@@ -1,0 +1,14 @@
+export { airport } from './airport';
+export { assistant } from './assistant';
+export { auth } from './auth';
+export { common } from './common';
+export { departure } from './departure';
+export { faq } from './faq';
+export { formats } from './formats';
+export { home } from './home';
+export { lines } from './lines';
+export { map } from './map';
+export { privacy } from './privacy';
+export { settings } from './settings';
+export { tracking } from './tracking';
+export { transit } from './transit';
