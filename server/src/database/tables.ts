@@ -1,0 +1,7 @@
+import type { AirportTables } from '../features/airport/tables';
+import type { AuthTables } from '../features/auth/tables';
+import type { FeedTables } from '../features/feed/tables';
+import type { TrackingTables } from '../features/trackings/tables';
+import type { VehicleTables } from '../features/vehicles/tables';
+
+export type Tables = AirportTables & AuthTables & FeedTables & TrackingTables & VehicleTables;
