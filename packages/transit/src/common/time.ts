@@ -26,13 +26,18 @@ export function getDateStartMs(date: string): number {
   return Date.parse(`${date}T00:00:00Z`);
 }
 
+/** Returns the midnight that starts the date of `timeMs`. */
+export function getDayStartMs(timeMs: number): number {
+  return timeMs - (timeMs % MS_PER_DAY);
+}
+
 export function addDays(date: string, dayCount: number): string {
   return getEventDate(getDateStartMs(date) + dayCount * MS_PER_DAY);
 }
 
 /** Returns the number of calendar days from `nowMs` to `timeMs`: 0 for today, 1 for tomorrow. */
 export function getDayOffset(timeMs: number, nowMs: number): number {
-  return Math.floor(timeMs / MS_PER_DAY) - Math.floor(nowMs / MS_PER_DAY);
+  return (getDayStartMs(timeMs) - getDayStartMs(nowMs)) / MS_PER_DAY;
 }
 
 /** Returns `HH:MM`. Seconds are truncated, so a shown time is never later than the real one. */

@@ -1,5 +1,5 @@
 import { getElement } from '../common/arrays';
-import { MS_PER_MINUTE } from '../common/time';
+import { getDateStartMs, MS_PER_HOUR, MS_PER_MINUTE } from '../common/time';
 import type { LiveState, VehicleEstimate } from '../live/liveState';
 import type { VehiclePosition } from '../records';
 import { getBoardingCalls, getTripList, type Schedule, type StopCall } from './timetable';
@@ -91,6 +91,17 @@ export function getArrivalMs(departure: Departure, stopIndex: number): number {
   const { timeMs, rideOffsetsMs } = departure;
   return (
     timeMs + getElement(rideOffsetsMs, stopIndex) - getElement(rideOffsetsMs, departure.stopIndex)
+  );
+}
+
+/**
+ * Returns whether `departure` belongs to the service running at `timeMs` and not to a later day's.
+ * A service that continues through midnight, with a departure within the hour, has not ended.
+ */
+export function isInServiceDay(departure: Departure, timeMs: number): boolean {
+  const { trip } = departure;
+  return (
+    !trip || departure.timeMs - timeMs <= MS_PER_HOUR || getDateStartMs(trip.serviceDate) <= timeMs
   );
 }
 

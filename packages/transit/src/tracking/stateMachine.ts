@@ -1,15 +1,10 @@
-import {
-  formatDateTime,
-  getEventDate,
-  getMinutesUntil,
-  MS_PER_HOUR,
-  MS_PER_MINUTE,
-} from '../common/time';
+import { formatDateTime, getMinutesUntil, MS_PER_HOUR, MS_PER_MINUTE } from '../common/time';
 import type { LiveState } from '../live/liveState';
 import {
   createVehicleDeparture,
   getDepartures,
   getTripDeparture,
+  isInServiceDay,
   type Departure,
 } from '../schedule/departures';
 import { canBoard, getTripList, type Schedule, type StopCall } from '../schedule/timetable';
@@ -71,10 +66,9 @@ export function findNextTrackableDeparture(
 ): Departure | null {
   const { nowMs } = context;
   const [departure] = getDepartures(schedule, call, { ...context, fromMs: nowMs, limit: 1 });
-  if (!departure || !canTrackDeparture(departure, nowMs)) return null;
-  const isLaterServiceDay = departure.trip && departure.trip.serviceDate > getEventDate(nowMs);
-  // A service that continues through midnight has not ended.
-  return isLaterServiceDay && departure.timeMs - nowMs > MS_PER_HOUR ? null : departure;
+  return departure && canTrackDeparture(departure, nowMs) && isInServiceDay(departure, nowMs)
+    ? departure
+    : null;
 }
 
 /** Finds the tracked stop. An import may have moved it to another index of the direction. */
