@@ -114,6 +114,19 @@ function bindToDeparture(tracking: Tracking, departure: Departure): Tracking {
   return vehicleId === tracking.vehicleId ? tracking : { ...tracking, vehicleId };
 }
 
+/** Returns the state of `tracking` once the alert for `departure` has fired at `alertedAtMs`. */
+export function markAlerted(
+  tracking: Tracking,
+  departure: Departure,
+  alertedAtMs: number,
+): Tracking {
+  return {
+    ...bindToDeparture(tracking, departure),
+    state: 'alerted',
+    alertedAt: formatDateTime(alertedAtMs),
+  };
+}
+
 /** Advances `tracking` to `context.nowMs`. The app and the server both run this state machine. */
 export function evaluateTracking(
   schedule: Schedule,
@@ -140,12 +153,7 @@ export function evaluateTracking(
   if (typeof followed === 'string') return endTracking(followed);
 
   if (getMinutesUntil(followed.timeMs, nowMs) <= tracking.leadMin) {
-    const alerted: Tracking = {
-      ...bindToDeparture(tracking, followed),
-      state: 'alerted',
-      alertedAt: formatDateTime(nowMs),
-    };
-    return { ...unchanged, tracking: alerted, shouldAlert: true };
+    return { ...unchanged, tracking: markAlerted(tracking, followed, nowMs), shouldAlert: true };
   }
   const isTrackedBus =
     tracking.type === 'bus' && followed.vehicle?.vehicleId === tracking.vehicleId;
