@@ -47,3 +47,18 @@ export function isDatabaseOutage(error: unknown): boolean {
     OUTAGE_MESSAGE_PATTERN.test(message)
   );
 }
+
+/** Throws an error that names DATABASE_URL, without its credentials, when no connection opens. */
+export async function assertConnectable({ pool }: DatabaseConnection): Promise<void> {
+  try {
+    await pool.query('SELECT 1');
+  } catch (error) {
+    const { host, port, database } = new pg.Client(pool.options);
+    const { code, message } = error as NodeJS.ErrnoException;
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${host}:${port}/${database} (${message || code}). ` +
+        'Check that it is running and that DATABASE_URL is right.',
+      { cause: error },
+    );
+  }
+}

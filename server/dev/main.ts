@@ -1,0 +1,29 @@
+import { Command } from 'commander';
+
+import { readStartTimeMs } from './devClock';
+import { openDevEnvironment } from './environment';
+import { createDevMiddleware } from './middleware';
+import { runEntryPoint } from '../src/common/entryPoint';
+import { createLogger } from '../src/common/logger';
+import type { Dependencies } from '../src/context';
+import { startServer, stopOnSignal } from '../src/server';
+
+const options = new Command()
+  .description('Runs the server with the dev database, keys and clock.')
+  .option('--no-seed', 'keep the database as it is')
+  .option('--no-simulator', 'report no vehicle positions')
+  .option('--no-serve', 'exit once the database is ready')
+  .parse()
+  .opts<{ seed: boolean; simulator: boolean; serve: boolean }>();
+
+await runEntryPoint(async () => {
+  const environment = await openDevEnvironment();
+  const { config, clock, pool } = environment;
+  await clock.set(readStartTimeMs() ?? Date.now());
+  if (!options.serve) return pool.end();
+
+  const dependencies: Dependencies = { ...environment, logger: createLogger(config.LOG_LEVEL) };
+  const server = await startServer(dependencies, createDevMiddleware(clock));
+  stopOnSignal(dependencies, [server]);
+  console.log(`API listening on http://localhost:${server.port}`);
+});

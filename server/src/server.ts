@@ -1,0 +1,58 @@
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@tukki/transit';
+import type { RequestHandler } from 'express';
+
+import { collectDefaultMetrics } from 'prom-client';
+import { createApp } from './app';
+import { startPeriodicTask, type BackgroundTask } from './common/backgroundTask';
+import { createContext, type Dependencies } from './context';
+import { listen, type HttpServer } from './http/httpServer';
+
+const SESSION_CLEANUP_INTERVAL_MS = 10 * MS_PER_MINUTE;
+/** Below the 30 s after which orchestrators usually send SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 25 * MS_PER_SECOND;
+
+/** Starts the HTTP server and the background tasks. `stop` drains both and closes the pool. */
+export async function startServer(
+  dependencies: Dependencies,
+  middleware?: RequestHandler[],
+): Promise<HttpServer> {
+  const context = createContext(dependencies);
+  const { config, logger, pool, sessionStore } = context;
+  collectDefaultMetrics({ register: context.metricsRegistry });
+  const httpServer = await listen(createApp(context, middleware), config);
+  const tasks: BackgroundTask[] = [
+    startPeriodicTask({
+      name: 'deleteExpiredSessions',
+      intervalMs: SESSION_CLEANUP_INTERVAL_MS,
+      logger,
+      run: sessionStore.deleteExpired,
+    }),
+  ];
+
+  return {
+    port: httpServer.port,
+    async stop() {
+      await Promise.all([httpServer, ...tasks].map((task) => task.stop()));
+      await pool.end();
+    },
+  };
+}
+
+/** On SIGTERM or SIGINT, stops `tasks` in order and exits. */
+export function stopOnSignal({ logger }: Dependencies, tasks: BackgroundTask[]): void {
+  let isStopping = false;
+
+  async function shutDown(signal: NodeJS.Signals): Promise<void> {
+    if (isStopping) return;
+    isStopping = true;
+    logger.info({ signal }, 'draining');
+    setTimeout(() => {
+      logger.error({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, 'shutdown timed out');
+      process.exit(1);
+    }, SHUTDOWN_TIMEOUT_MS);
+    for (const task of tasks) await task.stop();
+    process.exit(0);
+  }
+
+  process.on('SIGTERM', shutDown).on('SIGINT', shutDown);
+}
