@@ -1,6 +1,9 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
+import { i18n } from '@/locales';
 import { createDeviceValue } from '@/services/storage/deviceStorage';
+
+import { showToast } from './toastStore';
 
 /** `session` state is reset whenever the session ends; `device` state only on sign-out. */
 type StoreScope = 'session' | 'device';
@@ -33,14 +36,14 @@ export function createPersistedStore<TState extends object>({
   const useStore = create<TState>(() => initialState);
   let hydratedState: TState | undefined;
 
-  const saveState = (): void => {
-    const state = useStore.getState();
+  useStore.subscribe(async (state) => {
     if (state === hydratedState) return;
-    (state === initialState ? storedState.remove() : storedState.write(state)).catch(
-      () => undefined,
-    );
-  };
-  useStore.subscribe(saveState);
+    try {
+      await (state === initialState ? storedState.remove() : storedState.write(state));
+    } catch {
+      showToast({ message: i18n.t('common.storageFull') });
+    }
+  });
 
   registrations.push({
     scope,

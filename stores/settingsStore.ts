@@ -1,6 +1,8 @@
 import type { LEAD_MINUTES_OPTIONS, Locale } from '@tukki/transit';
 import { getLocales } from 'expo-localization';
 
+import { i18n } from '@/locales';
+
 import { createPersistedStore } from './createPersistedStore';
 
 export type LeadMinutes = (typeof LEAD_MINUTES_OPTIONS)[number];
@@ -23,6 +25,12 @@ export const useSettingsStore = createPersistedStore<Settings>({
   scope: 'device',
   initialState: { locale: getDeviceLocale(), leadMin: 5, hasCompletedWelcome: false },
 });
+
+function applyLocale({ locale }: Settings): void {
+  if (locale !== i18n.language) void i18n.changeLanguage(locale);
+}
+applyLocale(useSettingsStore.getState());
+useSettingsStore.subscribe(applyLocale);
 
 export function setLocale(locale: Locale): void {
   useSettingsStore.setState({ locale });

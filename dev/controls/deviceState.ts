@@ -14,8 +14,8 @@ export interface DeviceState {
   /** What the rider answers to the location dialog. */
   locationPromptResult: LocationAccess;
   isOnline: boolean;
-  /** The system text size in the browser; 2 is 200%. */
-  fontScale: number;
+  /** 2 is 200% text; null is the system's setting. */
+  fontScale: number | null;
   /** Replaces the address of the dev server. */
   apiUrl: string | null;
   isPanelVisible: boolean;
@@ -29,7 +29,7 @@ export const useDeviceState = create<DeviceState>()(
       locationAccess: 'undetermined',
       locationPromptResult: 'granted',
       isOnline: true,
-      fontScale: 1,
+      fontScale: null,
       apiUrl: null,
       isPanelVisible: true,
     }),

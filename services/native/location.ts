@@ -21,7 +21,9 @@ async function getAccess(): Promise<LocationAccess> {
   const { granted, status, canAskAgain, ios, android } =
     await Location.getForegroundPermissionsAsync();
   if (granted) {
-    return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'granted';
+    return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse'
+      ? 'approximate'
+      : 'granted';
   }
   if (!canAskAgain) return 'blocked';
   return status === Location.PermissionStatus.UNDETERMINED ? 'undetermined' : 'denied';
@@ -49,9 +51,11 @@ function watchPosition(onPosition: (position: Coordinates) => void): () => void 
   }
 
   function startUpdates(): void {
-    subscription = Location.watchPositionAsync(WATCH_OPTIONS, reportLocation, scheduleRestart).catch(
+    subscription = Location.watchPositionAsync(
+      WATCH_OPTIONS,
+      reportLocation,
       scheduleRestart,
-    );
+    ).catch(scheduleRestart);
   }
 
   startUpdates();

@@ -1,0 +1,25 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/app/App';
+import { nativeLiveActivity } from '@/services/native/liveActivity';
+import { nativeLocation } from '@/services/native/location';
+import { nativeMap } from '@/services/native/map';
+import { nativeNetwork } from '@/services/native/network';
+import { nativeNotifications } from '@/services/native/notifications';
+import { nativeSecureStorage } from '@/services/native/secureStorage';
+import type { AppServices } from '@/services/types';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL is not set; see docs/release.md');
+
+const nativeServices: AppServices = {
+  apiUrl,
+  liveActivity: nativeLiveActivity,
+  location: nativeLocation,
+  map: nativeMap,
+  network: nativeNetwork,
+  notifications: nativeNotifications,
+  secureStorage: nativeSecureStorage,
+};
+
+registerRootComponent(() => <App services={nativeServices} />);
