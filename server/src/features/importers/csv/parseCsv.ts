@@ -1,0 +1,145 @@
+import { findMinimum, normalizeSearchText } from '@tukki/transit';
+import { isUtf8 } from 'node:buffer';
+import Papa from 'papaparse';
+import type { z } from 'zod';
+
+import type { ErrorCollector, Located, RowLocation } from '../importErrors';
+import type { InputFile } from './inputFile';
+
+/** The first wins a tie, so that a decimal comma does not split a file of one column. */
+const DELIMITERS = [';', '\t', ','];
+const MAX_HEADER_ROW_NUMBER = 50;
+const PROGRESS_INTERVAL_ROWS = 50_000;
+
+export interface ParseContext {
+  errors: ErrorCollector;
+  reportProgress: (message: string) => void;
+}
+
+export type CsvRow<T> = Located<T> & { cells: string[] };
+
+export interface CsvTable<T> {
+  delimiter: string;
+  headerCells: string[];
+  /** The valid rows. The others are reported to `ParseContext.errors`. */
+  rows: CsvRow<T>[];
+  /** The first column of the schema, for each invalid row: a reference to it is no new error. */
+  invalidRowIds: string[];
+}
+
+interface Header {
+  delimiter: string;
+  rowNumber: number;
+  cells: string[];
+  keys: string[];
+}
+
+/** Makes `Name FR`, `name-fr` and `name_fr` equal. */
+export function getColumnKey(columnName: string): string {
+  return normalizeSearchText(columnName).replaceAll(' ', '');
+}
+
+/** Returns the row, and the delimiter, that name most of `columns`. Rows above it are titles. */
+function findHeader(text: string, columns: string[]): Header | undefined {
+  const columnKeys = columns.map(getColumnKey);
+  const candidates = DELIMITERS.flatMap((delimiter) =>
+    Papa.parse<string[]>(text, { delimiter, preview: MAX_HEADER_ROW_NUMBER }).data.map(
+      (cells, index) => ({ delimiter, rowNumber: index + 1, cells, keys: cells.map(getColumnKey) }),
+    ),
+  );
+  const countMissing = ({ keys }: Header): number =>
+    columnKeys.filter((key) => !keys.includes(key)).length;
+  const minMissingCount = Math.min(...candidates.map(countMissing));
+  return findMinimum(
+    candidates.filter((candidate) => countMissing(candidate) === minMissingCount),
+    ({ cells }) => -cells.length,
+  );
+}
+
+function listHeaderFaults(header: Header, schema: z.ZodObject): string[] {
+  return Object.entries(schema.shape).flatMap(([column, field]) => {
+    const columnKey = getColumnKey(column);
+    const count = header.keys.filter((key) => key === columnKey).length;
+    if (count > 1) return [`column ${column} appears ${count} times`];
+    const isRequired = !field.safeParse(undefined).success;
+    return count === 0 && isRequired ? [`column ${column} is missing`] : [];
+  });
+}
+
+function reportIssues(
+  errors: ErrorCollector,
+  location: RowLocation,
+  texts: Record<string, string | undefined>,
+  issues: z.ZodError['issues'],
+): void {
+  for (const { path, message } of issues) {
+    const [column, itemIndex] = path;
+    const reason = typeof itemIndex === 'number' ? `item ${itemIndex + 1} ${message}` : message;
+    errors.addCellError(location, String(column), texts[String(column)] ?? '', reason);
+  }
+}
+
+/** Parses a table whose columns are the keys of `schema`. Every import reads through it. */
+export function parseCsv<TSchema extends z.ZodObject>(
+  { fileName, bytes }: InputFile,
+  schema: TSchema,
+  context: ParseContext,
+): CsvTable<z.output<TSchema>> {
+  const errors: ErrorCollector = context.errors;
+  if (!isUtf8(bytes) || bytes.includes(0)) {
+    errors.throwWith(`${fileName}: the file is not UTF-8 text. Save it as "CSV UTF-8".`);
+  }
+  const text = new TextDecoder()
+    .decode(bytes)
+    .replace(/\r+\n?/g, '\n')
+    .normalize();
+
+  const columns = Object.keys(schema.shape);
+  const header = findHeader(text, columns);
+  if (!header) errors.throwWith(`${fileName}: the file is empty; expected ${columns.join(', ')}`);
+  const headerFaults = listHeaderFaults(header, schema);
+  if (headerFaults.length > 0) errors.throwWith(`${fileName}: ${headerFaults.join('; ')}`);
+  const cellIndexes = columns
+    .map((column) => ({ column, index: header.keys.indexOf(getColumnKey(column)) }))
+    .filter(({ index }) => index >= 0);
+
+  const table: CsvTable<z.output<TSchema>> = {
+    delimiter: header.delimiter,
+    headerCells: header.cells,
+    rows: [],
+    invalidRowIds: [],
+  };
+  const parseRow = (cells: string[], location: RowLocation): void => {
+    const texts: Record<string, string> = {};
+    for (const { column, index } of cellIndexes) texts[column] = cells[index]?.trim() ?? '';
+    const result = schema.safeParse(texts);
+    if (cells.slice(header.cells.length).some((cell) => cell.trim() !== '')) {
+      errors.addRowError(
+        location,
+        `has ${cells.length} cells but the header has ${header.cells.length}. ` +
+          `Put quotes around a value that contains ${JSON.stringify(header.delimiter)}.`,
+      );
+    } else if (result.success) {
+      table.rows.push(Object.assign(result.data, { location, cells }));
+      return;
+    } else {
+      reportIssues(errors, location, texts, result.error.issues);
+    }
+    table.invalidRowIds.push(Object.values(texts)[0] ?? '');
+  };
+
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: header.delimiter,
+    step: ({ data: cells, errors: [quoteError] }) => {
+      rowNumber++;
+      if (rowNumber <= header.rowNumber || cells.every((cell) => cell.trim() === '')) return;
+      if (quoteError) errors.addRowError({ fileName, rowNumber }, quoteError.message);
+      else parseRow(cells, { fileName, rowNumber });
+      if (rowNumber % PROGRESS_INTERVAL_ROWS === 0) {
+        context.reportProgress(`${fileName}: read ${rowNumber} rows`);
+      }
+    },
+  });
+  return table;
+}

@@ -1,0 +1,35 @@
+import type { DateOrder } from './csv/dateTimeFields';
+import type { ParseContext } from './csv/parseCsv';
+import { ErrorCollector } from './importErrors';
+import type { Database } from '../../database/connection';
+
+export interface ImportContext extends ParseContext {
+  /** The import's transaction. */
+  database: Database;
+  accreditationHashKey: string;
+  nowMs: number;
+  dateOrder?: DateOrder;
+}
+
+/** Validates and applies the input at `path`, and returns the lines that describe the change. */
+export type Importer = (path: string, context: ImportContext) => Promise<string[]>;
+
+export type ImportOptions = Omit<ImportContext, 'errors'> & { dryRun?: boolean };
+
+/** Runs `apply` in one transaction, which an error or `dryRun` rolls back. */
+export async function runImport<T>(
+  options: ImportOptions,
+  apply: (context: ImportContext) => Promise<T>,
+): Promise<T> {
+  const transaction = await options.database.startTransaction().execute();
+  try {
+    // Serialises imports, so that none invalidates what another has checked. Readers do not wait.
+    await transaction.selectFrom('feed_revision').selectAll().forUpdate().execute();
+    const result = await apply({ ...options, database: transaction, errors: new ErrorCollector() });
+    await (options.dryRun ? transaction.rollback() : transaction.commit()).execute();
+    return result;
+  } catch (error) {
+    await transaction.rollback().execute();
+    throw error;
+  }
+}
