@@ -6,6 +6,7 @@ import type { Coordinates } from '../records';
 /** Within this distance along the route, a bus is at a stop. */
 export const STOP_RADIUS_METERS = 50;
 
+const LAYOVER_RADIUS_METERS = 150;
 const MAX_SHAPE_OFFSET_METERS = 150;
 const MIN_STRAIGHT_ROUTE_TOLERANCE_METERS = 500;
 const GPS_NOISE_METERS = 30;
@@ -41,10 +42,20 @@ function getMaxOffsetMeters({ hasShape, stopDistancesMeters }: RouteGeometry): n
   return Math.max(MIN_STRAIGHT_ROUTE_TOLERANCE_METERS, ...halfLengths);
 }
 
-function isLoop({ points, stopDistancesMeters }: RouteGeometry): boolean {
+/** A loop is complete at its last stop, or at the second position in a row in its layover area. */
+function hasCompletedLoop(
+  { points, stopDistancesMeters }: RouteGeometry,
+  distanceMeters: number,
+  previousDistanceMeters: number,
+): boolean {
+  const endMeters = getElement(stopDistancesMeters, -1);
+  const isAtEnd =
+    endMeters - distanceMeters <= STOP_RADIUS_METERS ||
+    endMeters - previousDistanceMeters <= LAYOVER_RADIUS_METERS;
   return (
-    getDistanceMeters(getElement(points, 0), getElement(points, -1)) <= MAX_SHAPE_OFFSET_METERS &&
-    getElement(stopDistancesMeters, -1) > 2 * MAX_SHAPE_OFFSET_METERS
+    isAtEnd &&
+    endMeters > 2 * LAYOVER_RADIUS_METERS &&
+    getDistanceMeters(getElement(points, 0), getElement(points, -1)) <= LAYOVER_RADIUS_METERS
   );
 }
 
@@ -93,19 +104,19 @@ export function locateProgress(route: RouteGeometry, query: ProgressQuery): Rout
     .map(({ distanceMeters, offsetMeters }) => {
       const move = rateMove(route, previous, distanceMeters);
       const nextStopIndex = getNextStopIndex(route, move.distanceMeters);
-      const hintCost = hintedStopIndexes.includes(nextStopIndex) ? 0 : STOP_HINT_MISMATCH_COST;
-      const isAtHintedSegment = hintedStopIndexes.includes(
-        getNextStopIndex(route, move.distanceMeters + 2 * STOP_RADIUS_METERS),
+      // At a stop, a tracker may name that stop or the one after it.
+      const laterStopIndex = getNextStopIndex(route, move.distanceMeters + 2 * STOP_RADIUS_METERS);
+      const isHinted = hintedStopIndexes.some(
+        (index) => index >= nextStopIndex && index <= laterStopIndex,
       );
-      const cost = offsetMeters + move.cost + (isAtHintedSegment ? 0 : hintCost);
+      const cost = offsetMeters + move.cost + (isHinted ? 0 : STOP_HINT_MISMATCH_COST);
       return { ...move, nextStopIndex, cost };
     });
   const best = findMinimum(candidates, ({ cost }) => cost);
   if (!best) return null;
 
   const { distanceMeters, nextStopIndex, isRestart } = best;
-  const remainingMeters = getElement(route.stopDistancesMeters, -1) - distanceMeters;
-  if (remainingMeters <= STOP_RADIUS_METERS && isLoop(route)) {
+  if (!isRestart && hasCompletedLoop(route, distanceMeters, previous?.distanceMeters ?? 0)) {
     return { distanceMeters: 0, nextStopIndex: 0, isRestart: previous !== null };
   }
   // A tracker names the second stop while the bus still waits at the first.
