@@ -11,12 +11,15 @@ import { startServer, stopOnSignal } from './server';
 
 /** Below the app's 10 s timeout, so that a rider gets a 503 from a database that hangs. */
 const QUERY_TIMEOUT_MS = 8 * MS_PER_SECOND;
+/** Retires the connections that a failover has left open but unanswered. */
+const CONNECTION_LIFETIME_SECONDS = 120;
 
 await runEntryPoint(async () => {
   const config = loadConfig(process.env);
   const connection = connectDatabase(config.DATABASE_URL, {
     max: config.DATABASE_POOL_SIZE,
     query_timeout: QUERY_TIMEOUT_MS,
+    maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
   });
   await assertConnectable(connection);
   const pendingNames = await getPendingMigrations(connection);

@@ -1,4 +1,5 @@
-import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import type pg from 'pg';
+import { afterAll, beforeAll, beforeEach, expect, inject } from 'vitest';
 
 import { createTemporaryDatabase } from './postgres';
 import { connectDatabase, type DatabaseConnection } from '../database/connection';
@@ -8,15 +9,15 @@ export interface TestDatabase extends DatabaseConnection {
   url: string;
 }
 
-/** DELETE with triggers off is much faster than TRUNCATE on small tables. */
+/** One statement, so that foreign keys are checked at its end. TRUNCATE is much slower. */
 const DELETE_ALL_ROWS = `
-  DO $$ DECLARE table_name text; BEGIN
-    SET LOCAL session_replication_role = replica;
-    FOR table_name IN
-      SELECT format('%I.%I', schemaname, tablename) FROM pg_tables
-      WHERE schemaname IN ('public', 'graphile_worker') AND tablename !~ 'migration|feed_revision'
-    LOOP EXECUTE 'DELETE FROM ' || table_name; END LOOP;
-  END $$`;
+  DO $$ BEGIN EXECUTE (
+    SELECT 'WITH ' || string_agg(
+      format('%I AS (DELETE FROM %I.%I)', tablename || '_rows', schemaname, tablename), ', '
+    ) || ' SELECT'
+    FROM pg_tables
+    WHERE schemaname IN ('public', 'graphile_worker') AND tablename !~ 'migration|feed_revision'
+  ); END $$`;
 
 /** Gives the test file a migrated database that is emptied before each test. */
 export function useTestDatabase(): TestDatabase {
@@ -34,4 +35,10 @@ export function useTestDatabase(): TestDatabase {
     await dropDatabase();
   });
   return testDatabase;
+}
+
+/** Resolves once some connection to the pool's database waits for a lock. */
+export async function waitUntilBlocked(pool: pg.Pool) {
+  const query = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  await expect.poll(async () => (await pool.query(query)).rowCount).toBeGreaterThan(0);
 }
