@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { readStartTimeMs } from './devClock';
 import { openDevEnvironment } from './environment';
 import { createDevMiddleware } from './middleware';
+import { seedDemo } from './seed';
 import { runEntryPoint } from '../src/common/entryPoint';
 import { createLogger } from '../src/common/logger';
 import type { Dependencies } from '../src/context';
@@ -20,6 +21,7 @@ await runEntryPoint(async () => {
   const environment = await openDevEnvironment();
   const { config, clock, pool } = environment;
   await clock.set(readStartTimeMs() ?? Date.now());
+  if (options.seed) console.log((await seedDemo(environment)).join('\n'));
   if (!options.serve) return pool.end();
 
   const dependencies: Dependencies = { ...environment, logger: createLogger(config.LOG_LEVEL) };

@@ -28,7 +28,10 @@ describe('credentials', () => {
   it('reserves positions and metrics for operations', () => {
     const endpoints = ENDPOINTS.filter(({ credential }) => credential === 'operations');
 
-    expect(endpoints.map(({ path }) => path)).toEqual(['/operations/vehicle-positions', '/metrics']);
+    expect(endpoints.map(({ path }) => path)).toEqual([
+      '/operations/vehicle-positions',
+      '/metrics',
+    ]);
   });
 
   it.each(protectedEndpoints)(

@@ -15,7 +15,7 @@ it('has an openapi.json that matches the schemas', () => {
   expect(document, HINT).toEqual(createOpenApiDocument(ENDPOINTS));
 });
 
-it("has app types that match openapi.json", async () => {
+it('has app types that match openapi.json', async () => {
   const types = COMMENT_HEADER + astToString(await generateTypes(DOCUMENT_URL));
 
   expect(readFileSync(TYPES_URL, 'utf8'), HINT).toBe(types);

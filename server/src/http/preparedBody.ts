@@ -14,7 +14,8 @@ const COMPRESSORS = {
   gzip: (content: Buffer) => promisify(gzip)(content, { level: constants.Z_BEST_COMPRESSION }),
 };
 type Encoding = keyof typeof COMPRESSORS;
-const ENCODINGS = Object.keys(COMPRESSORS);
+/** In order of preference. */
+const ENCODINGS: Encoding[] = ['br', 'gzip'];
 
 /** A response body that is serialised once, and compressed at most once for each encoding. */
 export class PreparedBody<T> {
@@ -34,7 +35,7 @@ export class PreparedBody<T> {
   async send(request: Request, response: Response): Promise<void> {
     const encoding =
       this.content.length >= MIN_COMPRESSED_BYTES &&
-      (request.acceptsEncodings(ENCODINGS) as Encoding | false);
+      ENCODINGS.find((candidate) => request.acceptsEncodings(candidate));
     const content = encoding ? await this.compress(encoding) : this.content;
     if (encoding) response.setHeader('Content-Encoding', encoding);
     response.setHeader('Content-Type', this.contentType);

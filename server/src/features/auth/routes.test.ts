@@ -9,7 +9,9 @@ const testDatabase = useTestDatabase();
 
 it('gives an accredited number a token that expires after SESSION_TTL_DAYS', async () => {
   await insertAccreditations(testDatabase.database, ['AB12CD34']);
-  const { anonymous } = await startTestApp(testDatabase, { environment: { SESSION_TTL_DAYS: '2' } });
+  const { anonymous } = await startTestApp(testDatabase, {
+    environment: { SESSION_TTL_DAYS: '2' },
+  });
 
   const response = await anonymous
     .post('/auth/accreditation')

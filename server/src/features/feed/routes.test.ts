@@ -32,7 +32,11 @@ it('serves the published timetable', async () => {
 
 it("serves a direction's shape and boarding restrictions", async () => {
   const timetable = createTestTimetable();
-  const optionalFields = { shape: '_p~iF~ps|U', noPickupStopIndexes: [1], noDropOffStopIndexes: [1] };
+  const optionalFields = {
+    shape: '_p~iF~ps|U',
+    noPickupStopIndexes: [1],
+    noDropOffStopIndexes: [1],
+  };
   Object.assign(timetable.lines[0].directions[0], optionalFields);
   await replaceTimetable(testDatabase.database, timetable);
   const { getFeed } = await startRiderApp();
