@@ -1,4 +1,4 @@
-import type { PositionReport, SegmentTimes, VehiclePosition } from '@tukki/transit';
+import type { SegmentTimes, VehiclePosition } from '@tukki/transit';
 import { z } from 'zod';
 
 import { defineEndpoint } from '../../http/endpoint';
@@ -17,8 +17,8 @@ export const positionReportSchema = z.object({
   directionId: idSchema,
   ...coordinatesShape,
   timestamp: dateTimeSchema,
-  nextStopId: idSchema.optional(),
-}) satisfies z.ZodType<PositionReport>;
+  nextStopId: idSchema.nullish(),
+});
 
 const vehiclePositionSchema = positionReportSchema
   .extend({
@@ -35,6 +35,18 @@ const segmentTimesSchema = z.record(z.string(), z.array(z.number().nullable())).
   id: 'SegmentTimes',
   description: 'By direction id, the seconds from each stop to the next; null where unmeasured',
 }) satisfies z.ZodType<SegmentTimes>;
+
+const rejectionSchema = z.object({
+  index: z.int(),
+  code: z.enum(['invalid_position', 'unknown_line', 'unknown_direction', 'future_timestamp']),
+  detail: z.string(),
+});
+export type Rejection = z.infer<typeof rejectionSchema>;
+
+const ingestResultSchema = z
+  .object({ acceptedCount: z.int(), rejected: z.array(rejectionSchema) })
+  .meta({ id: 'PositionReportResult' });
+export type IngestResult = z.infer<typeof ingestResultSchema>;
 
 const lineQuerySchema = z.object({ lineId: idSchema.optional() });
 
@@ -71,11 +83,6 @@ export const VEHICLE_ENDPOINTS = {
         .max(MAX_POSITION_COUNT),
     }),
     maxBodyBytes: 2 * 1024 * 1024,
-    response: z
-      .object({
-        acceptedCount: z.int(),
-        rejected: z.array(z.object({ index: z.int(), code: z.string(), detail: z.string() })),
-      })
-      .meta({ id: 'PositionReportResult' }),
+    response: ingestResultSchema,
   }),
 };

@@ -1,7 +1,6 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { createSecureServer, type IncomingHttpHeaders } from 'node:http2';
 import { text } from 'node:stream/consumers';
-
 import { z } from 'zod';
 
 import {
