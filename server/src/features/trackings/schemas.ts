@@ -10,6 +10,7 @@ import {
   uuidParamsSchema,
 } from '../../http/fieldSchemas';
 import { defineProblem, NOT_FOUND } from '../../http/problems';
+import { PLATFORMS } from '../push/messages';
 
 export const TRACKING_LIMIT_REACHED = defineProblem(
   409,
@@ -20,6 +21,17 @@ export const PUSH_UNAVAILABLE = defineProblem(
   422,
   'push_unavailable',
   'The server has no push credentials for the platform',
+);
+
+export const NOTHING_TO_TRACK = defineProblem(
+  422,
+  'nothing_to_track',
+  'The stop or trip is not in the timetable, the bus has left, or none is due soon enough',
+);
+export const TRACKING_ID_TAKEN = defineProblem(
+  409,
+  'tracking_id_taken',
+  'The id belongs to a tracking of another session',
 );
 
 const WRITE_RATE_LIMIT = { requestCount: 60, windowSeconds: 60 };
@@ -54,13 +66,14 @@ const trackingRequestSchema = z
   .object({
     ...targetShape,
     locale: localeSchema,
-    platform: z.enum(['ios', 'android']),
+    platform: z.enum(PLATFORMS),
     pushToken: pushTokenSchema,
     liveActivityToken: pushTokenSchema.nullish(),
     plannedDepartureAt: dateTimeSchema.nullish(),
     alertedAt: dateTimeSchema.nullish(),
   })
   .meta({ id: 'TrackingRequest' });
+export type TrackingRequest = z.infer<typeof trackingRequestSchema>;
 
 export const TRACKING_ENDPOINTS = {
   startTracking: defineEndpoint({
@@ -72,7 +85,7 @@ export const TRACKING_ENDPOINTS = {
     body: trackingRequestSchema,
     rateLimit: WRITE_RATE_LIMIT,
     response: trackingSchema,
-    problems: [TRACKING_LIMIT_REACHED, PUSH_UNAVAILABLE],
+    problems: [TRACKING_LIMIT_REACHED, TRACKING_ID_TAKEN, PUSH_UNAVAILABLE, NOTHING_TO_TRACK],
   }),
   getTrackings: defineEndpoint({
     operationId: 'getTrackings',
