@@ -7,7 +7,7 @@ const DEFAULT_SPEED_MPS = 5;
 
 /** Measured travel time is shortened by both, since an early bus is a missed bus. */
 const EARLY_BIAS_FACTOR = 0.9;
-const EARLY_BIAS_SECONDS = 15;
+const EARLY_BIAS_SECONDS = 18;
 
 export interface EtaQuery {
   /** The time at which the bus is at `distanceMeters`, or leaves it. */

@@ -49,6 +49,11 @@ export function isPositionFresh(
   return nowMs - Date.parse(vehicle.timestamp) < maxAgeMs;
 }
 
+/** Returns the age of the position in whole seconds; 0 for a timestamp ahead of `nowMs`. */
+export function getPositionAgeSeconds(vehicle: VehiclePosition, nowMs: number): number {
+  return Math.max(0, Math.floor((nowMs - Date.parse(vehicle.timestamp)) / MS_PER_SECOND));
+}
+
 function getRideOffsetsMs(trip: Trip, segmentSeconds: SegmentTimes[string] | undefined): number[] {
   let totalMs = 0;
   return trip.stopOffsetsMs.map((offsetMs, stopIndex) => {

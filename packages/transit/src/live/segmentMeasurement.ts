@@ -4,8 +4,8 @@ import type { RouteGeometry } from '../geometry/route';
 import type { VehiclePosition } from '../records';
 import { STOP_RADIUS_METERS } from './routeProgress';
 
-/** A segment's travel time is the median of this many most recent observations. */
-export const SEGMENT_SAMPLE_COUNT = 9;
+/** A segment's travel time is estimated from this many most recent observations. */
+export const SEGMENT_SAMPLE_COUNT = 7;
 
 /** A longer gap between two positions discards the segment being timed. */
 const MAX_REPORT_GAP_MS = 2 * MS_PER_MINUTE;
@@ -107,8 +107,12 @@ export function addSegmentSample(samplesSeconds: readonly number[], seconds: num
   return [...samplesSeconds, seconds].slice(-SEGMENT_SAMPLE_COUNT);
 }
 
-/** Returns the lower median of `samplesSeconds`, or null when there are none. */
+/** Returns the mean of the middle half of `samplesSeconds`, or null when there are none. */
 export function estimateSegmentSeconds(samplesSeconds: readonly number[]): number | null {
-  const sorted = [...samplesSeconds].sort((first, second) => first - second);
-  return sorted[(sorted.length - 1) >> 1] ?? null;
+  if (samplesSeconds.length === 0) return null;
+  const trimCount = Math.floor((samplesSeconds.length + 1) / 4);
+  const middleSamples = [...samplesSeconds]
+    .sort((first, second) => first - second)
+    .slice(trimCount, samplesSeconds.length - trimCount);
+  return Math.round(middleSamples.reduce((sum, seconds) => sum + seconds) / middleSamples.length);
 }
