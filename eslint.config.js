@@ -70,7 +70,6 @@ module.exports = defineConfig([
         'error',
         {
           groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },
@@ -82,7 +81,10 @@ module.exports = defineConfig([
       ],
       '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf)$'] }],
     },
-    settings: { 'import/external-module-folders': ['node_modules', 'packages/transit'] },
+    settings: {
+      'import/internal-regex': '^@/',
+      'import/external-module-folders': ['node_modules', 'packages/transit'],
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],
@@ -98,6 +100,10 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'off',
       '@typescript-eslint/no-require-imports': 'off',
     },
+  },
+  {
+    files: ['server/**', 'e2e/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
   },
   {
     files: ['**/*.js'],
