@@ -2,11 +2,13 @@ import { Command } from 'commander';
 
 import { readStartTimeMs } from './devClock';
 import { openDevEnvironment } from './environment';
+import { startFleetSimulator } from './fleet/fleetSimulator';
 import { createDevMiddleware } from './middleware';
+import { createDevPush } from './push/devPush';
 import { seedDemo } from './seed';
 import { runEntryPoint } from '../src/common/entryPoint';
 import { createLogger } from '../src/common/logger';
-import type { Dependencies } from '../src/context';
+import { createContext } from '../src/context';
 import { startServer, stopOnSignal } from '../src/server';
 
 const options = new Command()
@@ -24,8 +26,13 @@ await runEntryPoint(async () => {
   if (options.seed) console.log((await seedDemo(environment)).join('\n'));
   if (!options.serve) return pool.end();
 
-  const dependencies: Dependencies = { ...environment, logger: createLogger(config.LOG_LEVEL) };
-  const server = await startServer(dependencies, createDevMiddleware(clock));
-  stopOnSignal(dependencies, [server]);
+  const logger = createLogger(config.LOG_LEVEL);
+  const { pushSenders, router: pushRouter } = createDevPush(logger);
+  const context = createContext({ ...environment, logger, pushSenders });
+  const server = await startServer(context, [...createDevMiddleware(clock), pushRouter]);
+  const simulator = options.simulator
+    ? [await startFleetSimulator(context, `http://127.0.0.1:${server.port}`)]
+    : [];
+  stopOnSignal(logger, [...simulator, server]);
   console.log(`API listening on http://localhost:${server.port}`);
 });

@@ -1,10 +1,13 @@
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@tukki/transit';
 import type { RequestHandler } from 'express';
 
+import type { Logger } from 'pino';
 import { collectDefaultMetrics } from 'prom-client';
 import { createApp } from './app';
 import { startPeriodicTask, type BackgroundTask } from './common/backgroundTask';
-import { createContext, type Dependencies } from './context';
+import type { AppContext } from './context';
+import { startTrackingService } from './features/trackings/service';
+import { startVehiclePurge } from './features/vehicles/purge';
 import { listen, type HttpServer } from './http/httpServer';
 
 const SESSION_CLEANUP_INTERVAL_MS = 10 * MS_PER_MINUTE;
@@ -13,14 +16,15 @@ const SHUTDOWN_TIMEOUT_MS = 25 * MS_PER_SECOND;
 
 /** Starts the HTTP server and the background tasks. `stop` drains both and closes the pool. */
 export async function startServer(
-  dependencies: Dependencies,
+  context: AppContext,
   middleware?: RequestHandler[],
 ): Promise<HttpServer> {
-  const context = createContext(dependencies);
   const { config, logger, pool, sessionStore } = context;
   collectDefaultMetrics({ register: context.metricsRegistry });
   const httpServer = await listen(createApp(context, middleware), config);
   const tasks: BackgroundTask[] = [
+    startTrackingService(context),
+    startVehiclePurge(context),
     startPeriodicTask({
       name: 'deleteExpiredSessions',
       intervalMs: SESSION_CLEANUP_INTERVAL_MS,
@@ -39,7 +43,7 @@ export async function startServer(
 }
 
 /** On SIGTERM or SIGINT, stops `tasks` in order and exits. */
-export function stopOnSignal({ logger }: Dependencies, tasks: BackgroundTask[]): void {
+export function stopOnSignal(logger: Logger, tasks: BackgroundTask[]): void {
   let isStopping = false;
 
   async function shutDown(signal: NodeJS.Signals): Promise<void> {

@@ -32,7 +32,15 @@ export async function startTestApp(testDatabase: TestDatabase, options: TestAppO
   const config = loadConfig({ ...TEST_ENVIRONMENT, DATABASE_URL: url, ...environment });
   const logLines: string[] = [];
   const logger = createLogger('debug', { write: (line) => void logLines.push(line) });
-  const context = createContext({ config, database, pool, clock, logger, ...overrides });
+  const context = createContext({
+    config,
+    database,
+    pool,
+    clock,
+    logger,
+    pushSenders: {},
+    ...overrides,
+  });
 
   const server = createApp(context).listen(0, config.HOST);
   await once(server, 'listening');
