@@ -1,9 +1,9 @@
-import type { LiveActivityContent, LiveActivityProps } from '@tukki/transit';
+import type { LiveActivityContent } from '@tukki/transit';
 
 import type { Unsubscribe } from './notifications';
 
 export interface FinalContent {
-  props: LiveActivityProps;
+  content: LiveActivityContent;
   dismissAtMs: number;
 }
 
@@ -11,7 +11,6 @@ export interface FinalContent {
 export interface LiveActivityService {
   /** Resolves to the activity's id, or to null when the rider has turned Live Activities off. */
   start: (content: LiveActivityContent) => Promise<string | null>;
-  /** Like `end`, does nothing when the activity has already ended. */
   update: (activityId: string, content: LiveActivityContent) => Promise<void>;
   /** Removes the activity, at once unless `finalContent` is given. */
   end: (activityId: string, finalContent?: FinalContent) => Promise<void>;

@@ -4,8 +4,11 @@ import type { ANDROID_CHANNEL_IDS, NotificationText } from '@tukki/transit';
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied' | 'blocked';
 
 export interface TrackingNotificationData {
-  /** `ongoing` and `end` are the Android counterparts of a Live Activity's update and end. */
-  kind: 'alert' | 'local_alert' | 'removed' | 'ongoing' | 'end';
+  /**
+   * `alert` comes from the server and `local_alert` from the phone. On Android, `ongoing` updates
+   * the ongoing notification, `final` is its last content and `end` removes it.
+   */
+  kind: 'alert' | 'local_alert' | 'removed' | 'ongoing' | 'final' | 'end';
   trackingId: string;
 }
 

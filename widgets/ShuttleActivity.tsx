@@ -46,7 +46,7 @@ export function ShuttleActivity(
   const value = isStale ? props.staleValue : props.countdownValue;
   const unit = isStale ? '' : props.countdownUnit;
   const sourceLabel = isStale ? props.staleLabel : props.sourceLabel;
-  const progress = isStale ? null : props.progress;
+  const progress = isStale ? null : (props.progress ?? null);
   const isLive = props.isLive && !isStale;
   const statusColour = isLive ? colours.live : colours.onHeroSecondary;
 

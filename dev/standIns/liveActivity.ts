@@ -1,7 +1,7 @@
+import type { LiveActivityService } from '@/services/liveActivity';
 import type { LiveActivityProps } from '@tukki/transit';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { LiveActivityService } from '@/services/liveActivity';
 
 import { createPushToken } from './pushToken';
 import { createTapEmitter } from './tapEmitter';
@@ -60,7 +60,10 @@ export function createFakeLiveActivity(): FakeLiveActivity {
     },
     update: async (activityId, { props, staleAtMs }) => change(activityId, { props, staleAtMs }),
     async end(activityId, finalContent) {
-      if (finalContent) return change(activityId, finalContent);
+      if (finalContent) {
+        const { content, dismissAtMs } = finalContent;
+        return change(activityId, { props: content.props, dismissAtMs });
+      }
       store.setState(({ activities }) => ({
         activities: activities.filter((activity) => !isRunning(activity, activityId)),
       }));

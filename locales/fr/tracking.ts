@@ -1,3 +1,71 @@
 import type { tracking as english } from '../en/tracking';
 
-export const tracking: typeof english = {};
+export const tracking: typeof english = {
+  channels: { alerts: 'Alertes et rappels de navette', tracking: 'Suivi en cours' },
+  active: 'Suivi en cours',
+  stop: 'Arrêter',
+  stopSpoken: 'Arrêter le suivi\u00a0: {{direction}}',
+  stopped: 'Suivi arrêté',
+  trackNext: 'Suivre la prochaine navette',
+  yourStop: 'Votre arrêt',
+  setup: {
+    title: 'Suivre une navette',
+    direction: 'Direction',
+    changeStop: 'Changer',
+    changeStopSpoken: 'Changer d’arrêt',
+    chooseStop: 'Où montez-vous\u00a0?',
+    nextShuttle: 'Prochaine navette',
+    chosenShuttle: 'Votre navette',
+    leadTime: 'Me prévenir',
+    leadOption: '{{minutes}}\u00a0min avant',
+    longWalk: 'L’arrêt est à {{duration}} à pied\u00a0: partez avant l’alerte.',
+    privacy: 'Seuls la ligne et l’arrêt sont transmis, jamais votre position.',
+    start: 'Lancer le suivi',
+    departed: 'Cette navette a déjà quitté cet arrêt.',
+    tooEarly: 'Le suivi s’ouvre 7\u00a0heures avant le passage. Revenez un peu plus tard.',
+    endOfService: 'Aucune navette à suivre pour le moment. La prochaine passe {{atTime}}.',
+    noService: 'Aucune navette n’est prévue à cet arrêt.',
+  },
+  limit: {
+    title: 'Vous suivez déjà 3\u00a0navettes',
+    message: 'C’est le maximum. Arrêtez un suivi, et le nouveau démarre aussitôt.',
+  },
+  hero: {
+    arrivesIn: 'Arrive à l’arrêt {{stopName}} dans',
+    arrivesAt: 'Arrive à l’arrêt {{stopName}} à',
+    atStop: 'À l’arrêt {{stopName}}',
+    arriving: 'Arrive',
+    departed: 'Partie',
+    positionAge: 'il y a {{seconds}}\u00a0s',
+  },
+  walkDistance: 'arrêt à {{distance}}',
+  atStop: 'Vous êtes à l’arrêt.',
+  alert: {
+    title: 'Alerte {{minutes}}\u00a0min avant',
+    pending: 'Activation…',
+    server: 'Même si l’appli est fermée',
+    local: 'Programmée sur ce téléphone à {{time}}',
+    muted: 'Seulement si l’appli est ouverte',
+    sent: 'Alerte envoyée',
+    endsAt: 'Fin du suivi à {{time}}',
+  },
+  local: {
+    message: 'Le direct est indisponible pour le moment. L’alerte suivra l’horaire prévu.',
+    stillUnavailable: 'Toujours indisponible. Votre alerte suit l’horaire prévu.',
+  },
+  notificationsOff: {
+    message:
+      'Notifications désactivées. Si l’appli est fermée, vous n’aurez pas l’alerte et risquez de rater la navette.',
+    allow: 'Autoriser',
+    settings: 'Réglages',
+  },
+  ended: {
+    title: 'Le suivi est terminé',
+    timeout: 'Il s’arrête 10\u00a0minutes après l’alerte. Bon trajet\u00a0!',
+    departed: 'Votre navette a quitté l’arrêt.',
+    end_of_service: 'Il n’y a plus de navette sur cette ligne aujourd’hui.',
+    removed: 'Votre navette ne figure plus aux horaires. Consultez les nouveaux.',
+    unknown: 'Vous ne recevrez plus d’alerte pour cette navette.',
+    seeLines: 'Voir toutes les lignes',
+  },
+};

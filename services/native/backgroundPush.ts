@@ -12,16 +12,17 @@ const TASK_NAME = 'tracking-push';
  * of the entry module, since Android starts the task without rendering the app.
  */
 export async function registerBackgroundPushTask(
-  recordServerOwnership: (trackingId: string) => Promise<void>,
+  handlePush: (data: TrackingNotificationData) => Promise<{ isRunning: boolean }>,
 ): Promise<void> {
   if (Platform.OS !== 'android') return;
   TaskManager.defineTask<Notifications.NotificationTaskPayload>(TASK_NAME, async ({ data }) => {
     if ('actionIdentifier' in data || !data.data.dataString) return;
-    const { kind, trackingId } = JSON.parse(data.data.dataString) as TrackingNotificationData;
-    if (kind === 'end') {
-      await Notifications.dismissNotificationAsync(getOngoingNotificationId(trackingId));
+    const push = JSON.parse(data.data.dataString) as TrackingNotificationData;
+    const { isRunning } = await handlePush(push);
+    // FCM does not keep the order, so an update may arrive after the end.
+    if (push.kind === 'end' || (push.kind === 'ongoing' && !isRunning)) {
+      await Notifications.dismissNotificationAsync(getOngoingNotificationId(push.trackingId));
     }
-    await recordServerOwnership(trackingId);
   });
   await Notifications.registerTaskAsync(TASK_NAME);
 }

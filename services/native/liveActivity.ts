@@ -38,7 +38,7 @@ const iosLiveActivity: LiveActivityService = {
 
   async end(activityId, finalContent) {
     const policy = finalContent ? after(new Date(finalContent.dismissAtMs)) : 'immediate';
-    await findActivity(activityId)?.end(policy, finalContent?.props);
+    await findActivity(activityId)?.end(policy, finalContent?.content.props);
   },
 
   addTokenListener(listener) {

@@ -13,6 +13,8 @@ import type {
 /** Without a network, iOS neither supplies a token nor reports a failure. */
 const PUSH_TOKEN_TIMEOUT_MS = 10 * MS_PER_SECOND;
 
+const SILENT_KINDS: NotificationData['kind'][] = ['ongoing', 'final'];
+
 function convertPermission({
   granted,
   status,
@@ -102,7 +104,7 @@ export const nativeNotifications: NotificationService = {
       async handleNotification(notification) {
         const data = getNotificationData(notification);
         const isDisplayed = data !== null && listener(data);
-        const isAudible = isDisplayed && data.kind !== 'ongoing';
+        const isAudible = isDisplayed && !SILENT_KINDS.includes(data.kind);
         return {
           shouldShowList: isDisplayed,
           shouldShowBanner: isAudible,

@@ -8,14 +8,17 @@ export function getOngoingNotificationId(trackingId: string): string {
   return `${trackingId}:ongoing`;
 }
 
-function displayContent({ props, ongoingText }: LiveActivityContent): Promise<string> {
+function displayContent(
+  kind: 'ongoing' | 'final',
+  { props, ongoingText }: LiveActivityContent,
+): Promise<string> {
   const { trackingId } = props;
   return Notifications.scheduleNotificationAsync({
     identifier: getOngoingNotificationId(trackingId),
     // Not sticky, unlike the server's: a closed app cannot remove it, so the rider must be able to.
     content: {
       ...ongoingText,
-      data: { kind: 'ongoing', trackingId },
+      data: { kind, trackingId },
       sound: false,
       autoDismiss: false,
     },
@@ -25,11 +28,14 @@ function displayContent({ props, ongoingText }: LiveActivityContent): Promise<st
 
 /** It uses the device's push token, and `NotificationService` reports its taps. */
 export const androidLiveActivity: LiveActivityService = {
-  start: displayContent,
+  start: (content) => displayContent('ongoing', content),
   async update(_activityId, content) {
-    await displayContent(content);
+    await displayContent('ongoing', content);
   },
-  end: (activityId) => Notifications.dismissNotificationAsync(activityId),
+  async end(activityId, finalContent) {
+    if (finalContent) await displayContent('final', finalContent.content);
+    else await Notifications.dismissNotificationAsync(activityId);
+  },
   addTokenListener: () => () => undefined,
   addTappedListener: () => () => undefined,
 };

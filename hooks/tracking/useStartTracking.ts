@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { playHaptic } from '@/services/haptics';
+import { showToast } from '@/stores/toastStore';
+import { startTracking, stopTracking, type TrackingTarget } from '@/stores/tracking/actions';
+
+import { useNotificationPermission } from '../useNotificationPermission';
+import { useServices } from '../useServices';
+
+interface StartTrackingState {
+  start: (target: TrackingTarget) => Promise<void>;
+  /** True while a start waits for the rider to stop another tracking. */
+  isLimitReached: boolean;
+  /** Stops the tracking `id` and starts the one that waits. */
+  replaceTracking: (id: string) => void;
+  cancelStart: () => void;
+}
+
+export function useStartTracking(onStarted: (trackingId: string) => void): StartTrackingState {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { requestPermission } = useNotificationPermission();
+  const [waitingTarget, setWaitingTarget] = useState<TrackingTarget | null>(null);
+
+  async function start(target: TrackingTarget): Promise<void> {
+    await requestPermission();
+    const result = startTracking(services, target);
+    setWaitingTarget(result.status === 'limit_reached' ? target : null);
+    if (result.status === 'no_departure') showToast({ message: t('tracking.setup.departed') });
+    if (result.status !== 'started') return;
+    playHaptic('success');
+    onStarted(result.id);
+  }
+
+  return {
+    start,
+    isLimitReached: waitingTarget !== null,
+    replaceTracking(id) {
+      void stopTracking(services, id);
+      if (waitingTarget) void start(waitingTarget);
+    },
+    cancelStart: () => setWaitingTarget(null),
+  };
+}
