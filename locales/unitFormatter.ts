@@ -1,4 +1,4 @@
-import type { Walk } from '@tukki/transit';
+import type { MinuteRange, Walk } from '@tukki/transit';
 import type { TFunction } from 'i18next';
 
 import { joinDetails } from './text';
@@ -11,6 +11,8 @@ export interface UnitFormatter {
   formatDistance: (meters: number) => string;
   /** "50 min", "1 h", "1 h 01". */
   formatDuration: (totalMinutes: number) => string;
+  /** "20 min", "6–12 min", "30 min–2 h". */
+  formatDurationRange: (range: MinuteRange) => string;
   /** "260 m · 4 min", or the distance alone when it is too far to walk. */
   formatWalk: (walk: Walk) => string;
   /** "Leave in 2 min", "Leave now", or a warning for the negative values of `getLeaveInMinutes`. */
@@ -35,6 +37,11 @@ export function createUnitFormatter(t: TFunction): UnitFormatter {
     return t('formats.hoursAndMinutes', { hours, minutes: String(minutes).padStart(2, '0') });
   }
 
+  function formatDurationRange({ min, max }: MinuteRange): string {
+    if (min === max) return formatDuration(max);
+    return `${max < MINUTES_PER_HOUR ? min : formatDuration(min)}–${formatDuration(max)}`;
+  }
+
   function formatWalk({ distanceMeters, walkingMinutes }: Walk): string {
     // A rider who stands at the stop needs no "0 min".
     const duration = walkingMinutes ? formatDuration(walkingMinutes) : null;
@@ -47,5 +54,5 @@ export function createUnitFormatter(t: TFunction): UnitFormatter {
     return t('transit.leaveIn', { duration: formatDuration(leaveInMinutes) });
   }
 
-  return { formatDistance, formatDuration, formatWalk, formatLeaveIn };
+  return { formatDistance, formatDuration, formatDurationRange, formatWalk, formatLeaveIn };
 }

@@ -15,7 +15,7 @@ export function RemovedScreen({ subject }: { subject: 'line' | 'stop' }): ReactE
       <EmptyState
         title={t(`transit.removed.${subject}`)}
         message={t('transit.removed.message')}
-        action={{ label: t('transit.removed.action'), onPress: () => navigation.goBack() }}
+        action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
       />
     </Screen>
   );

@@ -1,4 +1,6 @@
 export const common = {
+  appName: 'Tukki',
+  goBack: 'Go back',
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',

@@ -8,6 +8,7 @@ export { formats } from './formats';
 export { home } from './home';
 export { lines } from './lines';
 export { map } from './map';
+export { notices } from './notices';
 export { privacy } from './privacy';
 export { settings } from './settings';
 export { tracking } from './tracking';

@@ -17,7 +17,6 @@ export const transit = {
     line: 'This line no longer runs',
     stop: 'This stop is no longer served',
     message: 'It has been taken out of the timetable.',
-    action: 'Go back',
   },
   spoken: {
     direction: 'Line {{name}} to {{headsign}}',

@@ -1,6 +1,8 @@
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
+  appName: 'Tukki',
+  goBack: 'Revenir en arrière',
   back: 'Retour',
   close: 'Fermer',
   cancel: 'Annuler',

@@ -19,7 +19,6 @@ export const transit: typeof english = {
     line: 'Cette ligne ne circule plus',
     stop: 'Cet arrêt n’est plus desservi',
     message: 'Les horaires viennent de changer.',
-    action: 'Revenir en arrière',
   },
   spoken: {
     direction: 'Ligne {{name}} vers {{headsign}}',

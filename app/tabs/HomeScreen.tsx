@@ -1,0 +1,76 @@
+import type { Timetable } from '@tukki/transit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FavouriteList } from '@/components/home/FavouriteList';
+import { FavouritesHint } from '@/components/home/FavouritesHint';
+import { HomeTitle } from '@/components/home/HomeTitle';
+import { ShortcutTiles } from '@/components/home/ShortcutTiles';
+import { LineRow } from '@/components/lines/LineRow';
+import { FeedGate } from '@/components/transit/FeedGate';
+import { NoticeStrip } from '@/components/transit/NoticeStrip';
+import { StaleFeedBanner } from '@/components/transit/StaleFeedBanner';
+import { UnpublishedTimetable } from '@/components/transit/UnpublishedTimetable';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenList } from '@/components/ui/ScreenList';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { SPACING } from '@/constants/theme';
+import { useFavouriteLines } from '@/hooks/useFavouriteLines';
+
+function Home({ timetable }: { timetable: Timetable }): ReactElement {
+  const { t } = useTranslation();
+  const { favouriteLines, otherLines } = useFavouriteLines(timetable);
+  const hasLines = timetable.lines.length > 0;
+  const hasFavourites = favouriteLines.length > 0;
+
+  const header = (
+    <View style={styles.header}>
+      <HomeTitle stops={timetable.stops} />
+      <StaleFeedBanner />
+      {hasLines && <SectionTitle title={t('home.favourites')} />}
+      {hasFavourites ? (
+        <FavouriteList timetable={timetable} lines={favouriteLines} />
+      ) : (
+        hasLines && <FavouritesHint />
+      )}
+      <NoticeStrip />
+      <ShortcutTiles />
+      {otherLines.length > 0 && (
+        <SectionTitle title={t(hasFavourites ? 'home.otherLines' : 'home.allLines')} />
+      )}
+      {!hasLines && <UnpublishedTimetable />}
+    </View>
+  );
+
+  return (
+    <Screen isScrollable={false}>
+      <ScreenList
+        data={otherLines}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={header}
+        renderItem={({ item, index }) => (
+          <LineRow
+            timetable={timetable}
+            line={item}
+            isFirst={index === 0}
+            isLast={index === otherLines.length - 1}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  return (
+    <FeedGate header={<HomeTitle />} skeleton={<Skeleton rowCounts={[2, 6]} />}>
+      {({ timetable }) => <Home timetable={timetable} />}
+    </FeedGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+});
