@@ -8,6 +8,7 @@ import { FavouritesHint } from '@/components/home/FavouritesHint';
 import { HomeTitle } from '@/components/home/HomeTitle';
 import { ShortcutTiles } from '@/components/home/ShortcutTiles';
 import { LineRow } from '@/components/lines/LineRow';
+import { ActiveTrackings } from '@/components/tracking/ActiveTrackings';
 import { FeedGate } from '@/components/transit/FeedGate';
 import { NoticeStrip } from '@/components/transit/NoticeStrip';
 import { StaleFeedBanner } from '@/components/transit/StaleFeedBanner';
@@ -29,6 +30,7 @@ function Home({ timetable }: { timetable: Timetable }): ReactElement {
     <View style={styles.header}>
       <HomeTitle stops={timetable.stops} />
       <StaleFeedBanner />
+      <ActiveTrackings />
       {hasLines && <SectionTitle title={t('home.favourites')} />}
       {hasFavourites ? (
         <FavouriteList timetable={timetable} lines={favouriteLines} />

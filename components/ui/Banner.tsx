@@ -23,6 +23,8 @@ interface BannerProps {
   message: string;
   /** Makes the banner prominent: a bold first line, and the icon in an amber circle. */
   title?: string;
+  /** A bold lead-in on the message's own line. */
+  emphasis?: string;
   tone?: keyof typeof TONES;
   numberOfLines?: number;
   /** Makes the whole banner a button with a chevron. Excludes `action`. */
@@ -34,6 +36,7 @@ export function Banner({
   icon,
   message,
   title,
+  emphasis,
   tone = 'info',
   numberOfLines,
   onPress,
@@ -73,6 +76,9 @@ export function Banner({
           </AppText>
         ) : null}
         <AppText variant="caption" colour={foreground} numberOfLines={numberOfLines}>
+          {emphasis ? (
+            <AppText variant="label" colour={foreground}>{`${emphasis} · `}</AppText>
+          ) : null}
           {message}
         </AppText>
         {isLargeText && actionButton}
@@ -82,7 +88,7 @@ export function Banner({
     </>
   );
   return onPress ? (
-    <Touchable label={joinSpoken(title, message)} onPress={onPress} style={style}>
+    <Touchable label={joinSpoken(title, emphasis, message)} onPress={onPress} style={style}>
       {content}
     </Touchable>
   ) : (

@@ -13,6 +13,8 @@ interface RadioCardProps {
   title: string;
   subtitle?: string | null;
   leading?: ReactNode;
+  /** Defaults to the title and the subtitle. */
+  spokenLabel?: string;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -22,6 +24,7 @@ export function RadioCard({
   title,
   subtitle,
   leading,
+  spokenLabel = joinSpoken(title, subtitle),
   isSelected,
   onPress,
 }: RadioCardProps): ReactElement {
@@ -30,7 +33,7 @@ export function RadioCard({
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      label={joinSpoken(title, subtitle)}
+      label={spokenLabel}
       onPress={onPress}
       style={[
         styles.card,
