@@ -11,9 +11,6 @@ export interface ImportContext extends ParseContext {
   dateOrder?: DateOrder;
 }
 
-/** Validates and applies the input at `path`, and returns the lines that describe the change. */
-export type Importer = (path: string, context: ImportContext) => Promise<string[]>;
-
 export type ImportOptions = Omit<ImportContext, 'errors'> & { dryRun?: boolean };
 
 /** Runs `apply` in one transaction, which an error or `dryRun` rolls back. */

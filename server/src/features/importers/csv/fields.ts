@@ -1,10 +1,13 @@
 import { isAccreditationNumber, normalizeAccreditationNumber } from '@tukki/transit';
 import { z } from 'zod';
 
+import { MAX_ID_LENGTH } from '../../../http/fieldSchemas';
+
 /** A cell's schema. Its input is the trimmed text; its messages follow `<column> "<value>"`. */
 export type Field<T> = z.ZodType<T, string>;
 
-const MAX_ID_LENGTH = 100;
+/** Under the API's limit by the suffix that a GTFS direction id adds to its route id. */
+const MAX_IMPORTED_ID_LENGTH = MAX_ID_LENGTH - 10;
 const MAX_NAME_LENGTH = 200;
 const LIST_SEPARATOR = '|';
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
@@ -66,7 +69,7 @@ const codeField = z
   );
 
 export const idField = codeField.pipe(
-  createTextField(MAX_ID_LENGTH).refine(
+  createTextField(MAX_IMPORTED_ID_LENGTH).refine(
     (id) => !/\p{Cc}/u.test(id),
     'contains a line break or a tab',
   ),
