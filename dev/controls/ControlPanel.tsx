@@ -11,10 +11,10 @@ import type { LocationAccess } from '@/services/location';
 import type { NotificationPermission } from '@/services/notifications';
 import { refreshLocationAccess } from '@/stores/positionStore';
 
-import demo from '../network/demo.json';
-import type { StandInServices } from '../standIns/services';
 import { useDeviceState } from './deviceState';
 import { OptionGroup } from './OptionGroup';
+import demo from '../network/demo.json';
+import type { StandInServices } from '../standIns/services';
 
 const POSITIONS: Record<string, Coordinates> = {
   Village: demo.position,
