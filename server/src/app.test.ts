@@ -1,15 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
 import { ENDPOINTS } from './endpoints';
+import { getSamplePath } from './testing/sampleRequests';
 import { startTestApp } from './testing/testApp';
 import { useTestDatabase } from './testing/testDatabase';
 
-const UUID = '00000000-0000-4000-8000-000000000001';
-
 const testDatabase = useTestDatabase();
 
-function sendRequest(client, { method, path }) {
-  return client[method](path.replace('{id}', UUID));
+function sendRequest(client, endpoint) {
+  return client[endpoint.method](getSamplePath(endpoint));
 }
 
 describe('credentials', () => {

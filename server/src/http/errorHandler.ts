@@ -32,7 +32,9 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error, _request, response, _next) => {
     const { problemType, options } = convertToProblem(error);
     if (problemType.status >= 500) {
-      logger.error({ err: error, operation: response.locals.operationId }, 'request failed');
+      // An outage fails every request, and the background tasks already log its cause.
+      const level = problemType === DATABASE_UNAVAILABLE ? 'debug' : 'error';
+      logger[level]({ err: error, operation: response.locals.operationId }, 'request failed');
     }
     if (options.retryAfterSeconds) response.setHeader('Retry-After', options.retryAfterSeconds);
     if (problemType.status === 401) response.setHeader('WWW-Authenticate', 'Bearer');
