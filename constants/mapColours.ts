@@ -8,6 +8,7 @@ export interface MapColours {
   label: string;
   riderPosition: string;
   markerOutline: string;
+  namePlate: string;
 }
 
 /** The base map is muted so that line colours stand out. */
@@ -22,6 +23,7 @@ export const MAP_COLOURS: Record<'light' | 'dark', MapColours> = {
     label: '#3D6B60',
     riderPosition: '#1F6FE5',
     markerOutline: '#FFFFFF',
+    namePlate: '#FFFFFFE0',
   },
   dark: {
     land: '#101D1A',
@@ -33,5 +35,6 @@ export const MAP_COLOURS: Record<'light' | 'dark', MapColours> = {
     label: '#9DB8B1',
     riderPosition: '#4D94FF',
     markerOutline: '#EAF3F0',
+    namePlate: '#0B1614E0',
   },
 };

@@ -1,3 +1,39 @@
 import type { map as english } from '../en/map';
 
-export const map: typeof english = {};
+export const map: typeof english = {
+  allLines: 'Toutes les lignes',
+  lineFilter: 'Lignes sur la carte',
+  recentre: 'Recentrer la carte',
+  riderPosition: 'Vous êtes ici',
+  stop: 'Arrêt {{name}}',
+  cluster: '{{stopCount}} arrêts autour de {{name}}',
+  bus: 'Navette en direct, {{direction}}',
+  nearestStop: 'Arrêt le plus proche',
+  nearestLineStop: 'Arrêt {{name}} le plus proche',
+  noDepartures: 'Aucune navette ne part de cet arrêt ces prochains jours.',
+  showMore: 'Afficher tous les départs',
+  showFewer: 'Afficher moins de départs',
+  liveFailed: 'Le suivi en direct est indisponible',
+  notGeolocated: 'Pas de suivi en direct ici : horaires prévus',
+  noStops: 'Pas encore d’arrêts',
+  noStopsMessage: 'Ils apparaîtront ici dès la publication des horaires.',
+  location: {
+    enable: 'Activez la localisation pour trouver l’arrêt le plus proche',
+    locating: 'Recherche de l’arrêt le plus proche…',
+    allow: 'Activer la localisation',
+    privacy: 'Votre position reste sur votre téléphone.',
+    blocked: 'Autorisez-la pour Tukki dans les réglages du téléphone.',
+    services_off: 'Elle est désactivée sur votre téléphone.',
+    approximate: 'Autorisez la position exacte pour Tukki.',
+  },
+  list: {
+    open: 'Liste des arrêts et des navettes',
+    title: 'Sur la carte',
+    stops: 'Arrêts',
+    buses: 'Navettes en direct',
+    nextStop: 'Prochain arrêt : {{name}}',
+    waitingAt: 'À l’arrêt {{name}}',
+    noBus: 'Aucune navette en direct',
+    noBusMessage: 'Choisissez un arrêt pour voir ses départs prévus.',
+  },
+};

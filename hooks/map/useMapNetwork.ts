@@ -1,0 +1,69 @@
+import {
+  compareDepartures,
+  type Coordinates,
+  type Departure,
+  findNearestStop,
+  getStop,
+  getStopDepartures,
+  type Line,
+  type Stop,
+  type Timetable,
+  type Walk,
+} from '@tukki/transit';
+import { useMemo } from 'react';
+
+import { useLiveState } from '@/hooks/useLiveState';
+
+import { createMapBus, type MapBus } from './mapBuses';
+
+/** The part of the network that the line filter leaves. */
+export interface MapNetwork {
+  timetable: Timetable;
+  lines: Line[];
+  stops: Stop[];
+  buses: MapBus[];
+  /** To the nearest of `stops`; null without a position. */
+  walk: Walk | null;
+  /** The next departure of each direction from the nearest stop, soonest first. */
+  departures: Departure[];
+  nowMs: number;
+  hasLiveFailed: boolean;
+  refreshLive: () => Promise<boolean>;
+}
+
+function getLineStops(timetable: Timetable, line: Line): Stop[] {
+  const stopIds = new Set(line.directions.flatMap((direction) => direction.stopIds));
+  return [...stopIds].map((stopId) => getStop(timetable, stopId));
+}
+
+export function useMapNetwork(
+  timetable: Timetable,
+  line: Line | null,
+  position: Coordinates | null,
+): MapNetwork {
+  const { vehicles, live, nowMs, hasFailed, refresh } = useLiveState();
+  const stops = useMemo(
+    () => (line ? getLineStops(timetable, line) : timetable.stops),
+    [timetable, line],
+  );
+  const walk = useMemo(() => position && findNearestStop(stops, position), [stops, position]);
+
+  const isShown = (item: { line: Line }): boolean => !line || item.line === line;
+  const calls = walk ? getStopDepartures(timetable, walk.stop.id, { nowMs, live, limit: 1 }) : [];
+  return {
+    timetable,
+    lines: line ? [line] : timetable.lines,
+    stops,
+    buses: vehicles
+      .flatMap((vehicle) => createMapBus(timetable, vehicle, nowMs) ?? [])
+      .filter(isShown),
+    walk,
+    departures: calls
+      .filter(isShown)
+      .flatMap(({ departures }) => departures)
+      .sort(compareDepartures),
+    nowMs,
+    hasLiveFailed: hasFailed,
+    refreshLive: refresh,
+  };
+}
