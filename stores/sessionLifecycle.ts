@@ -6,16 +6,20 @@ import { createStoredValue, type StoredValue } from '@/services/storage/storedVa
 import type { AppServices } from '@/services/types';
 
 import { resetStores } from './createPersistedStore';
-import { feedQuery } from './feedQuery';
+import { restoreFeed } from './feedQuery';
 import { useFleetStore } from './fleetStore';
 import { queueRevocation, sendPendingRevocations } from './pendingRevocations';
 import { queryClient } from './queryClient';
 import { useSessionStore } from './sessionStore';
 import { dismissToast } from './toastStore';
+import { clearTrackings } from './tracking/actions';
 
 /** An uninstall removes this marker but, on iOS, not the session in the keychain. */
 const storedInstallationMarker = createDeviceValue<true>('installation', 1);
 const storedClockOffset = createDeviceValue<number | null>('clockOffset', 1);
+
+/** A sign-in waits for this, so that the previous session's wipe cannot reach the new one. */
+let sessionCleanup: Promise<unknown> = Promise.resolve();
 
 function getStoredSession({ secureStorage }: AppServices): StoredValue<Session> {
   return createStoredValue(secureStorage, { name: 'session', version: 1 });
@@ -29,14 +33,21 @@ export async function saveClockOffset(): Promise<void> {
 
 /** Removes what belongs to one rider. A step that fails does not keep the others from running. */
 async function clearRiderData(services: AppServices): Promise<void> {
-  await queryClient.cancelQueries();
-  await Promise.allSettled([getStoredSession(services).remove()]);
+  // This also aborts the requests in flight.
+  queryClient.clear();
+  await Promise.allSettled([getStoredSession(services).remove(), clearTrackings(services)]);
   resetStores('session');
   useFleetStore.setState(useFleetStore.getInitialState());
   dismissToast();
-  const feedSnapshot = queryClient.getQueryData(feedQuery.queryKey);
-  queryClient.clear();
-  queryClient.setQueryData(feedQuery.queryKey, feedSnapshot, { updatedAt: 0 });
+}
+
+async function wipeDevice(services: AppServices, token: string): Promise<void> {
+  await Promise.allSettled([
+    queueRevocation(services.secureStorage, token),
+    clearRiderData(services),
+  ]);
+  void sendPendingRevocations(services.secureStorage);
+  await clearDeviceStorage();
 }
 
 /** Loads the stored session. One left by a previous installation is revoked instead. */
@@ -58,6 +69,7 @@ export async function restoreSession(services: AppServices): Promise<void> {
 /** Rejects with `ApiError`. When the session cannot be stored, it lasts until the app closes. */
 export async function signIn(services: AppServices, accreditationNumber: string): Promise<void> {
   const session = await createSession(accreditationNumber);
+  await sessionCleanup;
   await Promise.allSettled([
     storedInstallationMarker.write(true),
     getStoredSession(services).write(session),
@@ -70,7 +82,8 @@ export async function signIn(services: AppServices, accreditationNumber: string)
 /** Returns to Sign-in. Favourites, settings and the cached feed stay. */
 export async function expireSession(services: AppServices): Promise<void> {
   useSessionStore.setState({ session: null, hasExpired: true });
-  await clearRiderData(services);
+  sessionCleanup = clearRiderData(services).then(restoreFeed);
+  await sessionCleanup;
 }
 
 export async function expireSessionIfDue(services: AppServices): Promise<void> {
@@ -84,9 +97,7 @@ export async function signOut(services: AppServices): Promise<void> {
   if (!session) return;
   useSessionStore.setState({ session: null, hasExpired: false });
   resetStores('device');
-  await Promise.allSettled([queueRevocation(services.secureStorage, session.token)]);
-  await clearRiderData(services);
-  queryClient.clear();
-  void sendPendingRevocations(services.secureStorage);
-  await clearDeviceStorage();
+  const wipe = wipeDevice(services, session.token);
+  sessionCleanup = Promise.allSettled([wipe]);
+  await wipe;
 }

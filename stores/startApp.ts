@@ -44,9 +44,10 @@ export function connectServices(services: AppServices): () => void {
 
 /** Loads what the first screen needs from storage, without a request. Never rejects. */
 export async function restoreAppState(services: AppServices): Promise<void> {
-  await Promise.all([hydrateStores(), restoreFeed()]);
+  await hydrateStores();
   // Storage that cannot be read leads to Sign-in, and is left for the next launch.
   await restoreSession(services).catch(() => undefined);
+  await restoreFeed();
   await expireSessionIfDue(services);
   void sendPendingRevocations(services.secureStorage);
 }
