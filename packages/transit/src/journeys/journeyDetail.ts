@@ -57,6 +57,11 @@ export interface JourneyDetail {
   isChangeAtRisk: boolean;
 }
 
+/** Returns the difference between two times as clocks show them, that is without their seconds. */
+export function getClockMinutesBetween(startMs: number, endMs: number): number {
+  return Math.floor(endMs / MS_PER_MINUTE) - Math.floor(startMs / MS_PER_MINUTE);
+}
+
 function createLegReference({ departure, alightStopIndex }: JourneyLeg): LegReference {
   const { direction, stopIndex, trip, vehicle } = departure;
   return {
