@@ -1,6 +1,6 @@
+import { findAlternativeJourney } from './alternative';
 import { formatDateTime } from '../common/time';
 import { createTestTimetable, parseEventTime, TODAY, TOMORROW } from '../testing/fixtures';
-import { findAlternativeJourney } from './alternative';
 
 function findDepartureTime(dates, mode, time) {
   const timetable = createTestTimetable([{ services: dates.map((date) => ({ date })) }]);

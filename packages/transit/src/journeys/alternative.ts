@@ -1,7 +1,7 @@
-import { getDayStartMs, MS_PER_DAY } from '../common/time';
-import type { Schedule } from '../schedule/timetable';
 import type { Journey } from './journey';
 import { findJourneys, type JourneyQuery } from './search';
+import { getDayStartMs, MS_PER_DAY } from '../common/time';
+import type { Schedule } from '../schedule/timetable';
 
 /** The feed holds service days up to this many days ahead. */
 const MAX_DAY_COUNT = 7;

@@ -1,3 +1,5 @@
+import { createJourneyReference, resolveJourney } from './journeyDetail';
+import { findJourneys } from './search';
 import { formatClockTime } from '../common/time';
 import {
   createContext,
@@ -5,8 +7,6 @@ import {
   createTestTimetable,
   parseEventTime,
 } from '../testing/fixtures';
-import { createJourneyReference, resolveJourney } from './journeyDetail';
-import { findJourneys } from './search';
 
 const STOPS = { S1: [0], S2: [3000], S3: [6000], S4: [9000] };
 const timetable = createTestTimetable(

@@ -1,3 +1,5 @@
+import type { Footpath } from './footpaths';
+import { MIN_CHANGE_MINUTES, type Journey, type JourneyLeg } from './journey';
 import { getElement } from '../common/arrays';
 import { MS_PER_MINUTE } from '../common/time';
 import {
@@ -9,8 +11,6 @@ import {
 } from '../schedule/departures';
 import { findStopCall, getTripList, type Schedule, type StopCall } from '../schedule/timetable';
 import { findTripByStart, getPlannedTimeMs } from '../schedule/trips';
-import type { Footpath } from './footpaths';
-import { MIN_CHANGE_MINUTES, type Journey, type JourneyLeg } from './journey';
 
 type Context = Pick<DepartureQuery, 'nowMs' | 'live'>;
 
