@@ -1,6 +1,7 @@
 import { MS_PER_DAY, MS_PER_SECOND } from '@tukki/transit';
 
 import { createToken, hashToken } from './hashing';
+import { createSessionLoader } from './sessionLoader';
 import { createTimedCache } from '../../common/timedCache';
 import type { Dependencies } from '../../context';
 
@@ -23,24 +24,14 @@ export interface SessionStore {
   deleteExpired: () => Promise<void>;
 }
 
-export function createSessionStore({ config, database, clock }: Dependencies): SessionStore {
+export function createSessionStore({ config, database, pool, clock }: Dependencies): SessionStore {
   const cache = createTimedCache<Session | undefined>({
     clock,
     maxAgeMs: SESSION_MAX_AGE_MS,
     maxEntryCount: MAX_CACHED_SESSION_COUNT,
   });
 
-  const selectSession = (tokenHash: string): Promise<Session | undefined> =>
-    database
-      .selectFrom('sessions')
-      .select([
-        'id',
-        'token_hash as tokenHash',
-        'accreditation_hash as accreditationHash',
-        'expires_at as expiresAt',
-      ])
-      .where('token_hash', '=', tokenHash)
-      .executeTakeFirst();
+  const loadSession = createSessionLoader(pool);
 
   return {
     async create(accreditationHash) {
@@ -58,7 +49,7 @@ export function createSessionStore({ config, database, clock }: Dependencies): S
     },
     async find(token) {
       const tokenHash = hashToken(token);
-      const session = await cache.get(tokenHash, () => selectSession(tokenHash));
+      const session = await cache.get(tokenHash, () => loadSession(tokenHash));
       return session && session.expiresAt.getTime() > clock.getNowMs() ? session : undefined;
     },
     async delete({ id, tokenHash }) {
