@@ -13,16 +13,22 @@ const POLL_INTERVAL_MS = 20 * MS_PER_SECOND;
 const POLL_STALE_TIME_MS = 10 * MS_PER_SECOND;
 const SEGMENT_TIMES_MAX_AGE_MS = 5 * MS_PER_MINUTE;
 
+/** When a refresh fails, the previous times stay in use and the next poll tries again. */
 async function loadSegmentTimes(lineId: string | null): Promise<SegmentTimes> {
   const queryKey = ['segmentTimes', lineId];
-  const { body } = await queryClient.fetchQuery({
-    queryKey,
-    queryFn: () =>
-      fetchSegmentTimes(lineId, queryClient.getQueryData<TaggedBody<SegmentTimes>>(queryKey)),
-    staleTime: SEGMENT_TIMES_MAX_AGE_MS,
-    gcTime: Infinity,
-  });
-  return body;
+  const cached = queryClient.getQueryData<TaggedBody<SegmentTimes>>(queryKey);
+  try {
+    const { body } = await queryClient.fetchQuery({
+      queryKey,
+      queryFn: () => fetchSegmentTimes(lineId, cached),
+      staleTime: SEGMENT_TIMES_MAX_AGE_MS,
+      gcTime: Infinity,
+    });
+    return body;
+  } catch (error) {
+    if (!cached) throw error;
+    return cached.body;
+  }
 }
 
 /** Polls `lineId`, or every line when it is null, into `useFleetStore`. The query holds no data. */

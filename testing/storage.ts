@@ -6,3 +6,19 @@ export async function preserveStorage(action: () => void) {
   action();
   await AsyncStorage.multiSet(items as [string, string][]);
 }
+
+export async function getStorageKeys() {
+  return [...(await AsyncStorage.getAllKeys())].sort();
+}
+
+/** Runs `action` while every write to the storage fails. */
+export async function runWithFullDisk(action: () => Promise<unknown>) {
+  const setItem = jest.mocked(AsyncStorage.setItem);
+  const implementation = setItem.getMockImplementation();
+  setItem.mockRejectedValue(new Error('database or disk is full (code 13 SQLITE_FULL)'));
+  try {
+    await action();
+  } finally {
+    setItem.mockImplementation(implementation);
+  }
+}
