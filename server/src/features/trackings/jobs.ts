@@ -19,6 +19,9 @@ interface JobItems {
   send_pushes: Push;
 }
 
+/** Lowest first, so that a wave of ended trackings does not delay an alert. */
+const JOB_PRIORITIES = { send_alerts: 0, send_pushes: 1 };
+
 interface JobPayload<TItem> {
   items: TItem[];
   failedAttemptCount: number;
@@ -35,7 +38,7 @@ export async function enqueueItems<TName extends keyof JobItems>(
     const payload = { items: items.slice(index, index + ITEMS_PER_JOB), failedAttemptCount };
     await sql`
       SELECT graphile_worker.add_job(
-        ${name}, ${JSON.stringify(payload)},
+        ${name}, ${JSON.stringify(payload)}, priority => ${JOB_PRIORITIES[name]},
         run_at => now() + make_interval(secs => ${delayMs / MS_PER_SECOND})
       )
     `.execute(database);
@@ -43,7 +46,7 @@ export async function enqueueItems<TName extends keyof JobItems>(
 }
 
 /** Doubles with each attempt, and is never shorter than the provider's `retryAfterMs`. */
-export function getRetryDelayMs(retryAfterMs: number, failedAttemptCount: number): number {
+function getRetryDelayMs(retryAfterMs: number, failedAttemptCount: number): number {
   const backoffMs = Math.min(MAX_BACKOFF_MS, retryAfterMs * 2 ** (failedAttemptCount - 1));
   return Math.max(retryAfterMs, backoffMs) * (1 + BACKOFF_JITTER * Math.random());
 }
