@@ -3,7 +3,7 @@ import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import type { TrackingNotificationData } from '../notifications';
-import { getOngoingNotificationId } from './ongoingNotification';
+import { getOngoingNotificationId } from './androidLiveActivity';
 
 const TASK_NAME = 'tracking-push';
 
