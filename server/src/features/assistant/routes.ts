@@ -1,6 +1,12 @@
+import { answerQuestion } from './answerQuestion';
+import { ASSISTANT_ENDPOINTS } from './schemas';
 import type { AppContext } from '../../context';
-import type { Route } from '../../http/endpoint';
+import { createRoute, type Route } from '../../http/endpoint';
 
-export function createAssistantRoutes(_context: AppContext): Route[] {
-  return [];
+export function createAssistantRoutes({ clock }: AppContext): Route[] {
+  return [
+    createRoute(ASSISTANT_ENDPOINTS.askAssistant, ({ body }) =>
+      answerQuestion(body, clock.getNowMs()),
+    ),
+  ];
 }

@@ -1,0 +1,128 @@
+import { findMinimum, getElement, type Line } from '@tukki/transit';
+
+import { matchTime, type TimeExpression } from '../language/clockTimes';
+import { tokenize } from '../language/tokens';
+import { isPreposition, isVocabularyWord, matchPhrase, type Meaning } from '../language/vocabulary';
+import { matchLine } from '../names/lineMatching';
+import type { EntriesByWord, Location, NameIndex } from '../names/nameIndex';
+import { matchName, type NameMatch } from '../names/nameMatching';
+import { readTokens, type Reading } from '../names/wordReadings';
+
+type TermMatch = { wordCount: number } & (
+  | { kind: 'keyword'; meaning: Meaning }
+  | { kind: 'time'; expression: TimeExpression }
+  | ({ kind: 'line' } & NameMatch<Line>)
+  | ({ kind: 'location' } & NameMatch<Location>)
+  | { kind: 'unknown' }
+);
+
+/** Consecutive words of a question with one meaning. */
+export type Term = TermMatch & {
+  /** The words, with misspelled keywords corrected. */
+  text: string;
+  isCorrected: boolean;
+  startsClause: boolean;
+};
+
+export type TermOfKind<TKind extends Term['kind']> = Extract<Term, { kind: TKind }>;
+
+const TIME_MARKERS: readonly (Meaning | undefined)[] = ['after', 'before', 'by', 'around', 'until'];
+/** Keywords that give way to a name after a preposition, as "training" to "Training Centre". */
+const WEAK_MEANINGS: readonly (Meaning | undefined)[] = [
+  'aside',
+  'event',
+  'unsupported',
+  undefined,
+];
+
+export function getTermMeaning(term: Term | undefined): Meaning | undefined {
+  return term?.kind === 'keyword' ? term.meaning : undefined;
+}
+
+export function isKeyword(term: Term | undefined, ...meanings: Meaning[]): boolean {
+  return term?.kind === 'keyword' && meanings.includes(term.meaning);
+}
+
+export function hasMeaning(terms: readonly Term[], ...meanings: Meaning[]): boolean {
+  return terms.some((term) => isKeyword(term, ...meanings));
+}
+
+/** Returns the last of `precedingTerms` that is not an article. */
+export function findMarker(precedingTerms: readonly Term[]): Term | undefined {
+  return precedingTerms.findLast((term) => getTermMeaning(term) !== 'article');
+}
+
+function isTimeMarker(term: Term | undefined): boolean {
+  return (
+    TIME_MARKERS.includes(getTermMeaning(term)) || ['at', 'a', 'vers'].includes(term?.text ?? '')
+  );
+}
+
+/** A name made only of keywords and numbers needs its full form or a preposition before it. */
+function matchLocation(
+  readings: readonly Reading[],
+  isAfterPreposition: boolean,
+  entries: EntriesByWord<Location>,
+): NameMatch<Location> | null {
+  const match = matchName(readings, entries);
+  if (!match) return null;
+  const span = readings.slice(0, match.wordCount);
+  const isDistinctive = ({ word }: Reading): boolean =>
+    !isVocabularyWord(word) && !/^\d+$/.test(word);
+  if (span.some(isDistinctive) || (match.isComplete && span.length > 1)) return match;
+
+  const { word, typedWord } = getElement(span, 0);
+  const isWeakKeyword =
+    isVocabularyWord(word) &&
+    (word !== typedWord || WEAK_MEANINGS.includes(matchPhrase([word])?.meaning));
+  const isPhraseFragment = isVocabularyWord(word) && matchPhrase([word]) === null;
+  return isPhraseFragment || (isAfterPreposition && (match.isComplete || isWeakKeyword))
+    ? match
+    : null;
+}
+
+/** Returns the longest reading of the first words; among equals, the first in `matches`. */
+function matchTerm(
+  readings: readonly Reading[],
+  precedingTerms: readonly Term[],
+  index: NameIndex,
+): TermMatch {
+  const previousTerm = precedingTerms.at(-1);
+  const previousMeaning = getTermMeaning(previousTerm);
+  const words = readings.map(({ word }) => word);
+  const isAfterPreposition = isPreposition(getTermMeaning(findMarker(precedingTerms)));
+
+  const time = previousMeaning === 'line' ? null : matchTime(words, isTimeMarker(previousTerm));
+  const line = matchLine(readings, previousMeaning, index);
+  const location = matchLocation(readings, isAfterPreposition, index.locationEntries);
+  const headsign = isAfterPreposition ? matchLocation(readings, true, index.headsignEntries) : null;
+  const phrase = matchPhrase(words);
+  const matches: (TermMatch | null)[] = [
+    time && { kind: 'time', ...time },
+    line && { kind: 'line', ...line },
+    location && { kind: 'location', ...location },
+    headsign && { kind: 'location', ...headsign },
+    phrase && { kind: 'keyword', ...phrase },
+  ];
+  const longestMatch = findMinimum(matches, (match) => (match ? -match.wordCount : Infinity));
+  return longestMatch ?? { kind: 'unknown', wordCount: 1 };
+}
+
+/** Splits `question` into terms. Every word is in exactly one. */
+export function splitTerms(question: string, index: NameIndex): Term[] {
+  const terms: Term[] = [];
+  const readings = readTokens(tokenize(question), index);
+  while (readings.length > 0) {
+    const match = matchTerm(readings, terms, index);
+    const span = readings.splice(0, match.wordCount);
+    terms.push({
+      ...match,
+      text: span
+        .map(({ word, typedWord }) => (match.kind === 'keyword' ? word : typedWord))
+        .join(' '),
+      isCorrected: span.some(({ word, typedWord }) => word !== typedWord),
+      startsClause: getElement(span, 0).startsClause,
+    });
+  }
+  return terms;
+}
