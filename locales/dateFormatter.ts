@@ -7,7 +7,7 @@ export interface DateFormatter {
   formatDay: (timeMs: number, nowMs: number) => string;
   /** "Saturday 14 November". */
   formatDate: (timeMs: number) => string;
-  /** "16:00" today, else "tomorrow 16:00". */
+  /** "16:00" today, else "tomorrow 16:00" or "Sat 14, 16:00". */
   formatDayTime: (timeMs: number, nowMs: number) => string;
   /** "at 16:00" today, else "tomorrow at 16:00". */
   formatAtTime: (timeMs: number, nowMs: number) => string;
@@ -35,15 +35,17 @@ export function createDateFormatter(t: TFunction): DateFormatter {
     return `${weekday} ${formatDayOfMonth(date)} ${getElement(months, date.getUTCMonth())}`;
   }
 
-  function prefixDay(text: string, timeMs: number, nowMs: number): string {
-    return getDayOffset(timeMs, nowMs) === 0 ? text : `${formatDay(timeMs, nowMs)} ${text}`;
+  function formatDayTime(timeMs: number, nowMs: number): string {
+    const dayOffset = getDayOffset(timeMs, nowMs);
+    if (dayOffset === 0) return formatClockTime(timeMs);
+    const separator = Math.abs(dayOffset) === 1 ? ' ' : ', ';
+    return formatDay(timeMs, nowMs) + separator + formatClockTime(timeMs);
   }
 
-  return {
-    formatDay,
-    formatDate,
-    formatDayTime: (timeMs, nowMs) => prefixDay(formatClockTime(timeMs), timeMs, nowMs),
-    formatAtTime: (timeMs, nowMs) =>
-      prefixDay(t('formats.atTime', { time: formatClockTime(timeMs) }), timeMs, nowMs),
-  };
+  function formatAtTime(timeMs: number, nowMs: number): string {
+    const atTime = t('formats.atTime', { time: formatClockTime(timeMs) });
+    return getDayOffset(timeMs, nowMs) === 0 ? atTime : `${formatDay(timeMs, nowMs)} ${atTime}`;
+  }
+
+  return { formatDay, formatDate, formatDayTime, formatAtTime };
 }

@@ -10,6 +10,7 @@ import { LineStops } from '@/components/lines/LineStops';
 import { LineVenues } from '@/components/lines/LineVenues';
 import { ServiceSummaryCard } from '@/components/lines/ServiceSummaryCard';
 import { FeedGate } from '@/components/transit/FeedGate';
+import { LiveFailureBanner } from '@/components/transit/LiveFailureBanner';
 import { NoticeStrip } from '@/components/transit/NoticeStrip';
 import { RemovedScreen } from '@/components/transit/RemovedScreen';
 import { StaleFeedBanner } from '@/components/transit/StaleFeedBanner';
@@ -58,6 +59,7 @@ function LineDetail({
       }
     >
       <StaleFeedBanner />
+      <LiveFailureBanner lineIds={[lineId]} />
       <NoticeStrip lineIds={[lineId]} />
       <ServiceSummaryCard timetable={timetable} directionId={direction.id} />
       <LineStops timetable={timetable} line={line} direction={direction} />

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { DestinationCard } from '@/components/stops/DestinationCard';
 import { StopHeading } from '@/components/stops/StopHeading';
 import { FeedGate } from '@/components/transit/FeedGate';
+import { LiveFailureBanner } from '@/components/transit/LiveFailureBanner';
 import { NoticeStrip } from '@/components/transit/NoticeStrip';
 import { RemovedScreen } from '@/components/transit/RemovedScreen';
 import { StaleFeedBanner } from '@/components/transit/StaleFeedBanner';
@@ -48,6 +49,7 @@ function StopDetail({ timetable, stop }: { timetable: Timetable; stop: Stop }): 
           <View style={styles.header}>
             <StopHeading timetable={timetable} stop={stop} />
             <StaleFeedBanner />
+            <LiveFailureBanner />
             <NoticeStrip lineIds={destinations.map(({ line }) => line.id)} />
           </View>
         }

@@ -6,10 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { FavouriteList } from '@/components/home/FavouriteList';
 import { FavouritesHint } from '@/components/home/FavouritesHint';
 import { HomeTitle } from '@/components/home/HomeTitle';
+import { LocationPrompt } from '@/components/home/LocationPrompt';
 import { ShortcutTiles } from '@/components/home/ShortcutTiles';
 import { LineRow } from '@/components/lines/LineRow';
 import { ActiveTrackings } from '@/components/tracking/ActiveTrackings';
 import { FeedGate } from '@/components/transit/FeedGate';
+import { LiveFailureBanner } from '@/components/transit/LiveFailureBanner';
 import { NoticeStrip } from '@/components/transit/NoticeStrip';
 import { StaleFeedBanner } from '@/components/transit/StaleFeedBanner';
 import { UnpublishedTimetable } from '@/components/transit/UnpublishedTimetable';
@@ -30,6 +32,8 @@ function Home({ timetable }: { timetable: Timetable }): ReactElement {
     <View style={styles.header}>
       <HomeTitle stops={timetable.stops} />
       <StaleFeedBanner />
+      {hasFavourites && <LiveFailureBanner />}
+      {hasLines && <LocationPrompt />}
       <ActiveTrackings />
       {hasLines && <SectionTitle title={t('home.favourites')} />}
       {hasFavourites ? (

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { CardSegment } from '@/components/ui/Card';
+import { CardSegment, type RowPosition } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import type { RowPosition } from '@/components/ui/SectionedList';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';

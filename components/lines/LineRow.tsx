@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LineBadge } from '@/components/transit/LineBadge';
-import { CardSegment } from '@/components/ui/Card';
+import { CardSegment, type RowPosition } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SPACING } from '@/constants/theme';
 import { useLineServiceText } from '@/hooks/useLineServiceText';
@@ -14,25 +14,22 @@ import { joinSpoken } from '@/locales/text';
 
 import { FavouriteButton } from './FavouriteButton';
 
-interface LineRowProps {
+interface LineRowProps extends RowPosition {
   timetable: Timetable;
   line: Line;
-  isFirst: boolean;
-  isLast: boolean;
 }
 
-export const LineRow = memo(function LineRow({
+const LineRowContent = memo(function LineRowContent({
   timetable,
   line,
-  isFirst,
-  isLast,
-}: LineRowProps): ReactElement {
+  serviceText,
+  ...position
+}: LineRowProps & { serviceText: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const title = useLineTitle(timetable, line);
-  const serviceText = useLineServiceText(timetable, line);
   return (
-    <CardSegment isFirst={isFirst} isLast={isLast}>
+    <CardSegment {...position}>
       <View style={styles.row}>
         <ListRow
           leading={<LineBadge line={line} />}
@@ -47,6 +44,13 @@ export const LineRow = memo(function LineRow({
     </CardSegment>
   );
 });
+
+/** Follows the clock, and renders its content again only when the service text changes. */
+export function LineRow(props: LineRowProps): ReactElement {
+  return (
+    <LineRowContent {...props} serviceText={useLineServiceText(props.timetable, props.line)} />
+  );
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },

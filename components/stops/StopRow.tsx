@@ -2,17 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { getBoardingCalls, type Stop, type Timetable } from '@tukki/transit';
 import type { ReactElement } from 'react';
 
-import { CardSegment } from '@/components/ui/Card';
+import { CardSegment, type RowPosition } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/text';
 
-interface StopRowProps {
+interface StopRowProps extends RowPosition {
   timetable: Timetable;
   stop: Stop;
-  isFirst: boolean;
-  isLast: boolean;
 }
 
 export function StopRow({ timetable, stop, isFirst, isLast }: StopRowProps): ReactElement {

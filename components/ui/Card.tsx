@@ -30,7 +30,7 @@ export function Divider({ isInset }: { isInset?: boolean }): ReactElement {
   );
 }
 
-interface CardSegmentProps extends ViewProps {
+export interface RowPosition {
   isFirst: boolean;
   isLast: boolean;
 }
@@ -41,7 +41,7 @@ export function CardSegment({
   isLast,
   children,
   ...viewProps
-}: CardSegmentProps): ReactElement {
+}: RowPosition & ViewProps): ReactElement {
   return (
     <Card {...viewProps} style={[!isFirst && styles.openTop, !isLast && styles.openBottom]}>
       {!isFirst && <Divider isInset />}

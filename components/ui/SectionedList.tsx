@@ -3,13 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
+import type { RowPosition } from './Card';
 import { ScreenList } from './ScreenList';
 import { SectionTitle } from './SectionTitle';
-
-export interface RowPosition {
-  isFirst: boolean;
-  isLast: boolean;
-}
 
 type ListItem<TRow> =
   | { type: 'title'; key: string; title: string }

@@ -11,7 +11,7 @@ export const transit = {
   leaveNow: 'Leave now',
   tooLateToWalk: 'Too soon to reach on foot',
   busOnItsWay: 'Bus on its way',
-  notices: 'Service notices',
+  liveFailed: 'Live times can’t be updated',
   noticeSummary: '{{noticeCount}} notices · {{text}}',
   removed: {
     line: 'This line no longer runs',

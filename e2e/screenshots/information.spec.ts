@@ -1,0 +1,35 @@
+import { expect, test } from '../harness/fixtures';
+import { goBack, pressButton, scrollToHeading } from '../steps/controls';
+
+test('FAQ and notices', async ({ app, page, capture }) => {
+  await app.open();
+  await pressButton(page, app.t('home.shortcuts.Faq'));
+  await pressButton(page, /\?$/);
+  await capture('faq');
+
+  await page.getByRole('searchbox').fill('L7');
+  await pressButton(page, /(nuit|night)\s?\?$/);
+  await app.setDevice({ isOnline: false });
+  await capture('faq-search-offline');
+
+  await page.getByRole('searchbox').fill('zzzzzz');
+  await expect(page.getByText(app.t('faq.noMatchTitle'))).toBeVisible();
+  await capture('faq-no-match');
+
+  await app.setDevice({ isOnline: true });
+  await goBack(page, app);
+  await pressButton(page, /^(Roadworks|Travaux)/);
+  await capture('notices');
+});
+
+test('settings', async ({ app, page, capture }) => {
+  await app.open();
+  await pressButton(page, app.t('settings.title'));
+  await capture('settings');
+
+  await scrollToHeading(page, app.t('settings.privacy'));
+  await capture('settings-privacy');
+
+  await pressButton(page, app.t('settings.signOut.title'));
+  await capture('settings-sign-out');
+});

@@ -1,0 +1,81 @@
+import { expect, test } from '../harness/fixtures';
+import { reportBus } from '../steps/buses';
+import { goBack, openLine, pressButton, scrollToHeading, searchNetwork } from '../steps/controls';
+
+test('lines and stops', async ({ app, page, capture }) => {
+  await app.open({ time: '10:02' });
+  await searchNetwork(page, app, '');
+  await capture('lines');
+
+  await page.getByRole('searchbox').fill('arena');
+  await capture('lines-search');
+
+  await page.getByRole('searchbox').fill('zzzzzz');
+  await expect(page.getByText(app.t('lines.noMatchTitle'))).toBeVisible();
+  await capture('lines-no-match');
+});
+
+test('line and stop detail', async ({ app, server, page, capture }) => {
+  await app.open();
+  await openLine(page, app, 'L2');
+  await server.setTime('10:04');
+  await reportBus(server, 'L2-out', 540);
+  await app.refresh();
+  await expect(page.getByText(app.t('transit.busOnItsWay'))).toBeVisible();
+  await capture('line-detail');
+
+  await page
+    .getByRole('button', { name: /Village, |^Village Main Gate/ })
+    .last()
+    .click();
+  await expect(page.getByRole('button', { name: app.t('lines.alertMe') })).toBeVisible();
+  await capture('stop-detail');
+
+  await app.setTime('21:45');
+  await app.setDevice({ isOnline: false });
+  await capture('stop-detail-offline-last-shuttle');
+
+  await goBack(page, app);
+  await scrollToHeading(page, app.t('lines.departures'));
+  await capture('line-detail-departures');
+});
+
+test('line detail of a loop, with a notice, and after the end of service', async ({
+  app,
+  page,
+  capture,
+}) => {
+  await app.open({ time: '23:30' });
+  for (const [name, state] of [
+    ['L7', 'loop'],
+    ['L3', 'notice'],
+    ['L5', 'end-of-service'],
+  ] as const) {
+    await openLine(page, app, name);
+    await capture(`line-detail-${state}`);
+    await goBack(page, app);
+    await goBack(page, app);
+  }
+});
+
+test('a line that has left the feed', async ({ app, server, page, capture }) => {
+  await app.open();
+  await openLine(page, app, 'L2');
+
+  await page.route(`${server.url}/feed`, async (route) => {
+    const response = await route.fetch({
+      headers: { authorization: route.request().headers().authorization! },
+    });
+    await route.fulfill({
+      response,
+      json: { ...(await response.json()), lines: [], stops: [], serviceDays: [], notices: [] },
+    });
+  });
+  await app.refresh();
+  await expect(page.getByText(app.t('transit.removed.line'))).toBeVisible();
+  await capture('line-removed');
+
+  await pressButton(page, app.t('common.goBack'));
+  await goBack(page, app);
+  await capture('home-no-timetable');
+});

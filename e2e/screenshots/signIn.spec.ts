@@ -1,0 +1,27 @@
+import demo from '@/dev/network/demo.json';
+
+import { expect, test } from '../harness/fixtures';
+import { pressButton, submitAccreditationNumber } from '../steps/controls';
+
+test('welcome and sign-in', async ({ app, page, capture }) => {
+  const captureError = async (name: string, input: string, message: string) => {
+    await submitAccreditationNumber(page, app, input);
+    await expect(page.getByText(message)).toBeVisible();
+    await capture(name);
+  };
+  await app.open({ login: null });
+  await capture('welcome');
+
+  await pressButton(page, app.t('auth.continue'));
+  await capture('sign-in');
+  await captureError('sign-in-format-error', 'ABC', app.t('auth.errors.format'));
+  await captureError('sign-in-unknown', 'NOBODY99', app.t('auth.errors.unknown_number'));
+  await app.setDevice({ isOnline: false });
+  await captureError('sign-in-offline', demo.logins.rider, app.t('auth.errors.offline'));
+
+  await app.setDevice({ isOnline: true });
+  await app.interceptRequests('/feed', 401);
+  await submitAccreditationNumber(page, app, demo.logins.rider);
+  await expect(page.getByText(app.t('auth.sessionExpired'))).toBeVisible();
+  await capture('sign-in-expired');
+});
