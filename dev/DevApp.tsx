@@ -6,6 +6,8 @@ import { FontScaleContext } from '@/hooks/useFontScale';
 
 import { ControlPanel } from './controls/ControlPanel';
 import { useDeviceState } from './controls/deviceState';
+import { LockScreenPreview } from './push/LockScreenPreview';
+import { NotificationBanners } from './push/NotificationBanners';
 import type { StandInServices } from './standIns/services';
 
 /** The app on the simulated phone. */
@@ -17,6 +19,8 @@ export function DevApp({ services }: { services: StandInServices }): ReactElemen
       <FontScaleContext value={fontScale}>
         <App services={services} />
       </FontScaleContext>
+      <NotificationBanners notifications={services.notifications} />
+      {isPanelVisible && <LockScreenPreview liveActivity={services.liveActivity} />}
       {isPanelVisible && <ControlPanel services={services} />}
     </SafeAreaProvider>
   );

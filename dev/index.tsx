@@ -5,6 +5,8 @@ import { use, type ReactElement } from 'react';
 import { useDeviceState } from './controls/deviceState';
 import { exposeTestBridge } from './controls/testBridge';
 import { DevApp } from './DevApp';
+import { startPushDelivery } from './push/pushDelivery';
+import { persistSystemState } from './push/systemState';
 import { createStandInServices, type StandInServices } from './standIns/services';
 
 const DEFAULT_API_PORT = 3000;
@@ -18,6 +20,8 @@ function getDevApiUrl(): string {
 async function loadServices(): Promise<StandInServices> {
   await useDeviceState.persist.rehydrate();
   const services = createStandInServices(useDeviceState.getState().apiUrl ?? getDevApiUrl());
+  await persistSystemState(services);
+  startPushDelivery(services);
   exposeTestBridge(services);
   return services;
 }

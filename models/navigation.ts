@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { JourneyReference } from '@tukki/transit';
 
 export type TabParamList = {
   Home: undefined;
@@ -15,6 +16,7 @@ export type RootStackParamList = {
   Lines: undefined;
   LineDetail: { lineId: string; directionId?: string };
   StopDetail: { stopId: string };
+  TripDetail: { journey: JourneyReference };
   Faq: { entryId?: string } | undefined;
   Notices: undefined;
   Settings: undefined;

@@ -3,6 +3,7 @@ import type { LocationService } from './location';
 import type { MapService } from './map';
 import type { NetworkService } from './network';
 import type { NotificationService } from './notifications';
+import type { PushGateway } from './pushGateway';
 import type { SecureStorage } from './secureStorage';
 
 /** What an entry point hands to `App`: native implementations, or stand-ins in dev and tests. */
@@ -13,5 +14,6 @@ export interface AppServices {
   map: MapService;
   network: NetworkService;
   notifications: NotificationService;
+  pushGateway: PushGateway;
   secureStorage: SecureStorage;
 }

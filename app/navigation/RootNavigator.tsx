@@ -4,12 +4,15 @@ import type { ReactElement } from 'react';
 
 import { SignInScreen } from '@/app/auth/SignInScreen';
 import { WelcomeScreen } from '@/app/auth/WelcomeScreen';
+import { TripDetailScreen } from '@/app/departure/TripDetailScreen';
 import { FaqScreen } from '@/app/info/FaqScreen';
 import { NoticesScreen } from '@/app/info/NoticesScreen';
 import { SettingsScreen } from '@/app/info/SettingsScreen';
 import { LineDetailScreen } from '@/app/lines/LineDetailScreen';
 import { LinesScreen } from '@/app/lines/LinesScreen';
 import { StopDetailScreen } from '@/app/lines/StopDetailScreen';
+import { TrackScreen } from '@/app/tracking/TrackScreen';
+import { TrackSetupScreen } from '@/app/tracking/TrackSetupScreen';
 import { ToastHost } from '@/components/ui/ToastHost';
 import type { RootStackParamList } from '@/models/navigation';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -49,6 +52,13 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="Lines" component={LinesScreen} />
               <Stack.Screen name="LineDetail" component={LineDetailScreen} />
               <Stack.Screen name="StopDetail" component={StopDetailScreen} />
+              <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+              <Stack.Screen name="TrackSetup" component={TrackSetupScreen} />
+              <Stack.Screen
+                name="Track"
+                component={TrackScreen}
+                options={{ animation: 'slide_from_bottom' }}
+              />
               <Stack.Screen name="Faq" component={FaqScreen} />
               <Stack.Screen name="Notices" component={NoticesScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -1,7 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { DepartureScreen } from '@/app/tabs/DepartureScreen';
 import { HomeScreen } from '@/app/tabs/HomeScreen';
+import { MapScreen } from '@/app/tabs/MapScreen';
+import { TrackingController } from '@/components/tracking/TrackingController';
 import type { TabParamList } from '@/models/navigation';
 
 import { ScreenBoundary } from './ScreenBoundary';
@@ -9,14 +12,20 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+/** Mounted for as long as a rider is signed in, so it also hosts the session's controllers. */
 export function TabNavigator(): ReactElement {
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
-    >
-      <Tab.Screen name="Home" component={HomeScreen} />
-    </Tab.Navigator>
+    <>
+      <TrackingController />
+      <Tab.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      >
+        <Tab.Screen name="Home" component={HomeScreen} />
+        <Tab.Screen name="Map" component={MapScreen} />
+        <Tab.Screen name="Departure" component={DepartureScreen} />
+      </Tab.Navigator>
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import { createPushGateway } from '@/services/pushGateway';
 import type { AppServices } from '@/services/types';
 
 import { schematicMap } from '../map';
@@ -22,6 +23,7 @@ export function createStandInServices(apiUrl: string): StandInServices {
     map: schematicMap,
     network: fakeNetwork,
     notifications,
+    pushGateway: createPushGateway(notifications),
     secureStorage: fakeSecureStorage,
   };
 }

@@ -21,6 +21,8 @@ export const ANDROID_CHANNEL_IDS = { alerts: 'alerts', tracking: 'tracking' } as
 /** The progress bar covers at least this much time before the arrival. */
 const MIN_PROGRESS_SPAN_MS = 15 * MS_PER_MINUTE;
 
+const FINAL_CONTENT_DURATION_MS = 5 * MS_PER_MINUTE;
+
 /** What the Live Activity layout takes. Text is localised, since the layout cannot translate. */
 export interface LiveActivityProps {
   trackingId: string;
@@ -54,10 +56,20 @@ export interface LiveActivityContent {
   ongoingText: NotificationText;
 }
 
+export interface FinalContent {
+  content: LiveActivityContent;
+  dismissAtMs: number;
+}
+
 export interface ContentContext {
   schedule: Schedule;
   locale: Locale;
   nowMs: number;
+}
+
+/** Android's ongoing notification needs an identifier apart from the alert's, the tracking id. */
+export function getOngoingNotificationId(trackingId: string): string {
+  return `${trackingId}:ongoing`;
 }
 
 function getStopName(call: StopCall, { schedule, locale }: ContentContext): string {
@@ -160,4 +172,19 @@ export function getLiveActivityContent(
       body: `${messages.formatStopTime(stopName, clockTime)} · ${sourceLabel}`,
     },
   };
+}
+
+/**
+ * Returns what stays on screen after a tracking ends: the time of a bus that is still expected, or
+ * the reason why no alert came. Returns null when the live activity is removed at once.
+ */
+export function getFinalContent(
+  evaluation: TrackingEvaluation,
+  context: ContentContext,
+): FinalContent | null {
+  const { departure, endReason } = evaluation;
+  if (!endReason || endReason === 'removed' || (endReason === 'timeout' && !departure)) return null;
+  const content = getLiveActivityContent(evaluation, context);
+  const dismissAtMs = (departure?.timeMs ?? context.nowMs) + FINAL_CONTENT_DURATION_MS;
+  return content && { content, dismissAtMs };
 }
