@@ -80,7 +80,7 @@ describe('responses', () => {
   it("carries few headers, with the clock's time in Date", async () => {
     const { anonymous } = await startTestApp(testDatabase);
 
-    const { connection, ...headers } = (await anonymous.get('/health/ready')).headers;
+    const { headers } = await anonymous.get('/health/ready');
 
     expect(headers).toEqual({
       date: 'Mon, 02 Nov 2026 10:00:00 GMT',

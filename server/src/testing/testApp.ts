@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
 
@@ -9,6 +8,7 @@ import { createApp } from '../app';
 import { createLogger } from '../common/logger';
 import { loadConfig } from '../config';
 import { createContext, type Dependencies } from '../context';
+import { listen } from '../http/httpServer';
 
 /** Returns a clock that moves only when told to. Caches expire by it too. */
 export function createTestClock(now = '2026-11-02T10:00:00Z') {
@@ -42,22 +42,23 @@ export async function startTestApp(testDatabase: TestDatabase, options: TestAppO
     ...overrides,
   });
 
-  const server = createApp(context).listen(0, config.HOST);
-  await once(server, 'listening');
-  onTestFinished(() => void server.close().closeAllConnections());
-  const createClient = (token: string) => supertest.agent(server).auth(token, { type: 'bearer' });
+  const server = await listen(createApp(context), config);
+  onTestFinished(server.stop);
+  const serverUrl = `http://${config.HOST}:${server.port}`;
+  const createClient = (token: string) =>
+    supertest.agent(serverUrl).auth(token, { type: 'bearer' });
 
   return {
     context,
     clock,
     logLines,
     createClient,
-    anonymous: supertest(server),
+    anonymous: supertest(serverUrl),
     operations: createClient(config.OPERATIONS_API_KEY),
     /** Accredits the number, and returns a client that sends its session token. */
     async signIn(accreditationNumber = 'RIDER001') {
       await insertAccreditations(database, [accreditationNumber]);
-      const response = await supertest(server)
+      const response = await supertest(serverUrl)
         .post('/auth/accreditation')
         .send({ accreditationNumber })
         .expect(200);
