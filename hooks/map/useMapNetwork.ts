@@ -3,8 +3,8 @@ import {
   type Coordinates,
   type Departure,
   findNearestStop,
+  getBoardingCalls,
   getStop,
-  getStopDepartures,
   type Line,
   type Stop,
   type Timetable,
@@ -12,6 +12,7 @@ import {
 } from '@tukki/transit';
 import { useMemo } from 'react';
 
+import { getDepartureGroups } from '@/hooks/departureGroups';
 import { useLiveState } from '@/hooks/useLiveState';
 
 import { createMapBus, type MapBus } from './mapBuses';
@@ -24,7 +25,7 @@ export interface MapNetwork {
   buses: MapBus[];
   /** To the nearest of `stops`; null without a position. */
   walk: Walk | null;
-  /** The next departure of each direction from the nearest stop, soonest first. */
+  /** The next departure to each destination from the nearest stop, soonest first. */
   departures: Departure[];
   nowMs: number;
   hasLiveFailed: boolean;
@@ -49,7 +50,7 @@ export function useMapNetwork(
   const walk = useMemo(() => position && findNearestStop(stops, position), [stops, position]);
 
   const isShown = (item: { line: Line }): boolean => !line || item.line === line;
-  const calls = walk ? getStopDepartures(timetable, walk.stop.id, { nowMs, live, limit: 1 }) : [];
+  const calls = walk ? getBoardingCalls(timetable, walk.stop.id).filter(isShown) : [];
   return {
     timetable,
     lines: line ? [line] : timetable.lines,
@@ -58,8 +59,7 @@ export function useMapNetwork(
       .flatMap((vehicle) => createMapBus(timetable, vehicle, nowMs) ?? [])
       .filter(isShown),
     walk,
-    departures: calls
-      .filter(isShown)
+    departures: getDepartureGroups(timetable, calls, { nowMs, live, limit: 1 })
       .flatMap(({ departures }) => departures)
       .sort(compareDepartures),
     nowMs,
