@@ -32,6 +32,12 @@ describe('import-faq', () => {
     ]);
   });
 
+  it('refuses a file without entries', async () => {
+    expect(await cli.getErrors('import-faq', writeFaq(''))).toEqual([
+      expect.stringContaining('has no entries, so it would erase the FAQ'),
+    ]);
+  });
+
   it('refuses an unknown category', async () => {
     expect(await cli.getErrors('import-faq', writeFaq('a,food,Q,Q,A,A'))).toEqual([
       'input.csv row 2: category "food" is not one of shuttles, alerts, delays, lost_property',

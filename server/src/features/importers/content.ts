@@ -31,6 +31,7 @@ export async function importFaq(path: string, context: ImportContext): Promise<s
   const { rows } = parseCsv(await readInputFile(path), faqSchema, context);
   errors.checkUnique(rows, 'id', ({ id }) => id);
   errors.throwIfAny();
+  if (rows.length === 0) errors.throwWith(`${path}: has no entries, so it would erase the FAQ`);
 
   const previousHashes = await selectContentHashes(database, 'faq_entries');
   await database.deleteFrom('faq_entries').execute();

@@ -9,11 +9,14 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 export const SECONDS_PER_DAY = 86_400;
 /** The feed starts at yesterday, so a trip must start before the end of its next day. */
 const MAX_SERVICE_HOUR = 47;
+const MIN_DATE = '1900-01-01';
 
 const TIME_PATTERN =
   /^(\d{1,2})(?::(\d\d)(?::(\d\d)(?:\.0+)?)?|\s?h\s?(\d\d)?|(?=\s?[ap]))\s?(?:([ap])\.?\s?m\.?)?$/i;
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d\d)$/;
+const SERIAL_DATE_PATTERN = /^\d{5}([.,]\d+)?$/;
+const OFFSET_DATE_TIME_PATTERN = /^(\d{4})-(\d\d)-(\d\d)[T ][\d:.]+ ?(?:Z|UTC|[+-][\d:]+)$/;
 const MIDNIGHT_SUFFIX_PATTERN = /[T\s]0?0:00(:00)?$/;
 
 function parseTimeSeconds(text: string): number | undefined {
@@ -45,7 +48,8 @@ export const clockTimeField = serviceTimeField.refine(
 export function createDate(year = '', month = '', day = ''): string | undefined {
   const date = `${year.padStart(4, '20')}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   const startMs = getDateStartMs(date);
-  return !Number.isNaN(startMs) && getEventDate(startMs) === date ? date : undefined;
+  const isValid = date >= MIN_DATE && !Number.isNaN(startMs) && getEventDate(startMs) === date;
+  return isValid ? date : undefined;
 }
 
 /** Returns each distinct date that `text` can mean in one of `dateOrders`. */
@@ -67,11 +71,16 @@ export function createDateField(dateOrder: DateOrder | undefined): Field<string>
       dateOrder ? [dateOrder] : DATE_ORDERS,
     );
     if (date && !otherDate) return date;
-    context.addIssue(
-      otherDate
-        ? `is ambiguous: pass --date-order dmy for ${date} or --date-order mdy for ${otherDate}`
-        : `is not a date such as 2026-11-03${dateOrder ? `, nor one in ${dateOrder} order` : ''}`,
-    );
+    if (otherDate) {
+      context.addIssue(
+        `is ambiguous: pass --date-order dmy for ${date} or --date-order mdy for ${otherDate}`,
+      );
+    } else if (SERIAL_DATE_PATTERN.test(text)) {
+      context.addIssue("is a spreadsheet's day number. Format the column as YYYY-MM-DD and save.");
+    } else {
+      const alternative = dateOrder ? `, nor one in ${dateOrder} order` : '';
+      context.addIssue(`is not a date such as 2026-11-03${alternative}`);
+    }
     return z.NEVER;
   });
 }
@@ -81,11 +90,11 @@ export function createDateField(dateOrder: DateOrder | undefined): Field<string>
  * end of that day.
  */
 export function createDeadlineField(dateOrder: DateOrder | undefined): Field<Date> {
-  const isoDateTime = z.iso.datetime({ offset: true });
   const localDateTime = z.tuple([createDateField(dateOrder), serviceTimeField]);
   return z.string().transform((text, context) => {
-    const isoText = text.replace(' ', 'T').replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00');
-    if (isoDateTime.safeParse(isoText).success) return new Date(isoText);
+    const offsetMatch = OFFSET_DATE_TIME_PATTERN.exec(text);
+    const instantMs = offsetMatch && createDate(...offsetMatch.slice(1)) ? Date.parse(text) : NaN;
+    if (!Number.isNaN(instantMs)) return new Date(instantMs);
 
     const [, dateText = text, timeText = '24:00'] = /^([\d/.-]+)[T\s,]+(.+)$/.exec(text) ?? [];
     const { data, error } = localDateTime.safeParse([dateText, timeText]);

@@ -1,7 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
 import { createDateField, createDeadlineField, serviceTimeField } from './dateTimeFields';
-import { accreditationNumberField, booleanField, colourField, latitudeField } from './fields';
+import {
+  accreditationNumberField,
+  booleanField,
+  colourField,
+  latitudeField,
+  nameField,
+} from './fields';
 
 describe('times', () => {
   it.each(['7:00', '07:00', '7h00', '7h', '7 h 00', '07:00:00', '7:00 AM', '7:00:00\u202fa.m.'])(
@@ -42,7 +48,11 @@ describe('dates', () => {
     );
   });
 
-  it.each(['2026-02-30', '11/25/2026', '46329'])('refuses %s in dmy order', (text) => {
+  it("refuses a spreadsheet's day number with the fix", () => {
+    expect(() => createDateField('dmy').parse('46329')).toThrow('Format the column as YYYY-MM-DD');
+  });
+
+  it.each(['2026-02-30', '11/25/2026', '0000-01-01'])('refuses %s in dmy order', (text) => {
     expect(() => createDateField('dmy').parse(text)).toThrow('is not a date');
   });
 });
@@ -50,6 +60,8 @@ describe('dates', () => {
 it.each([
   ['2026-11-03T14:00:00Z', '2026-11-03T14:00:00.000Z'],
   ['2026-11-03T14:00+01:00', '2026-11-03T13:00:00.000Z'],
+  ['2026-11-03T14:00:00+0100', '2026-11-03T13:00:00.000Z'],
+  ['2026-11-03 14:00:00+00', '2026-11-03T14:00:00.000Z'],
   ['2026-11-03T14:00', '2026-11-03T14:00:00.000Z'],
   ['03/11/2026 14h00', '2026-11-03T14:00:00.000Z'],
   ['2026-11-03', '2026-11-04T00:00:00.000Z'],
@@ -71,6 +83,14 @@ it.each(['#0E6B5A', '0e6b5a'])('reads the colour %s', (text) => {
 
 it.each(['ab12cd34', 'AB12 CD34', "'AB12CD34"])('reads the accreditation number %s', (text) => {
   expect(accreditationNumberField.parse(text)).toBe('AB12CD34');
+});
+
+it.each(['-17.2', '-17,2', '−17.2', '-1.72E+01'])('reads %s as -17.2', (text) => {
+  expect(latitudeField.parse(text)).toBe(-17.2);
+});
+
+it('joins the lines of a wrapped name', () => {
+  expect(nameField.parse('Village \nMain Gate')).toBe('Village Main Gate');
 });
 
 it.each(['', '0x10', '14.7.1'])('does not read "%s" as a number', (text) => {

@@ -11,7 +11,7 @@ const MAX_IMPORTED_ID_LENGTH = MAX_ID_LENGTH - 10;
 const MAX_NAME_LENGTH = 200;
 const LIST_SEPARATOR = '|';
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
-const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e-\d+)?$/i;
+const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 
 /** Builds a field from a parser that returns undefined for invalid text. */
 export function createField<T>(parse: (text: string) => T | undefined, reason: string): Field<T> {
@@ -74,7 +74,11 @@ export const idField = codeField.pipe(
     'contains a line break or a tab',
   ),
 );
-export const nameField = createTextField(MAX_NAME_LENGTH);
+/** One line of text: a line break typed to wrap the cell becomes a space. */
+export const nameField = z
+  .string()
+  .overwrite((text) => text.replace(/[\n\t ]+/g, ' '))
+  .pipe(createTextField(MAX_NAME_LENGTH));
 export const latitudeField = createNumberField(-90, 90);
 export const longitudeField = createNumberField(-180, 180);
 

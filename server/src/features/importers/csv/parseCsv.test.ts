@@ -37,7 +37,10 @@ it.each([
 });
 
 it('keeps delimiters, quotes and line breaks inside a quoted cell', () => {
-  const rows = parseRows('id,name_fr,lat\r\nS1,"Gare, ""Nord"";\r\nquai 2",14.7');
+  const rows = parseRows(
+    'id,name_fr,lat\r\nS1,"Gare, ""Nord"";\r\nquai 2",14.7',
+    z.object({ name_fr: z.string() }),
+  );
 
   expect(rows[0]!.name_fr).toBe('Gare, "Nord";\nquai 2');
 });

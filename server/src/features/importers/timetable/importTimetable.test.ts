@@ -160,7 +160,7 @@ describe('service days', () => {
 describe('validation', () => {
   it.each([
     ['L1-out,L1,Arena,S1|S9,0|4', 'stop_ids "S9" is not the id of a stop'],
-    ['L1-out,L1,Arena,S1,0', 'stop_ids "S1" has fewer than 2 stops'],
+    ['L1-out,L1,Arena,S1,0', 'stop_ids "S1" does not have 2 to 500 stops'],
     ['L1-out,L1,Arena,S1|S2,2|4', 'stop_offsets_min "2|4" does not start with 0'],
     ['L1-out,L1,Arena,S1|S2|S3,0|9|4', 'stop_offsets_min "0|9|4" decreases at item 3'],
     ['L1-out,L1,Arena,S1|S2,0|x', 'stop_offsets_min "0|x" item 2 is not a number'],

@@ -1,4 +1,4 @@
-import { formatServiceTime, getOrCreate, SECONDS_PER_MINUTE } from '@tukki/transit';
+import { formatServiceTime, groupBy, SECONDS_PER_MINUTE } from '@tukki/transit';
 import { z } from 'zod';
 
 import { createDateField, SECONDS_PER_DAY, serviceTimeField } from '../csv/dateTimeFields';
@@ -17,6 +17,7 @@ import { createDateRangeExpander } from './dateRanges';
 import { countDepartures, type ServiceBand } from './timetableDraft';
 
 const MINUTES_PER_DAY = 1440;
+const MAX_ROWS_PER_DIRECTION = 5000;
 
 const durationSecondsField = createNumberField(0, MINUTES_PER_DAY).transform((minutes) =>
   Math.round(minutes * SECONDS_PER_MINUTE),
@@ -31,51 +32,44 @@ function getEndDate({ dates }: ServiceBand): string {
   return dates.at(-1) ?? '';
 }
 
-function hasDeparture(band: ServiceBand, seconds: number): boolean {
-  const elapsedSeconds = seconds - band.firstDepartureSeconds;
-  const isInRange = elapsedSeconds >= 0 && seconds <= band.lastDepartureSeconds;
-  return isInRange && elapsedSeconds % (band.headwaySeconds || Infinity) === 0;
+function startsOnDeparture(later: ServiceBand, earlier: ServiceBand): boolean {
+  const elapsedSeconds = later.firstDepartureSeconds - earlier.firstDepartureSeconds;
+  return (
+    later.firstDepartureSeconds <= earlier.lastDepartureSeconds &&
+    elapsedSeconds % (earlier.headwaySeconds || Infinity) === 0 &&
+    getStartDate(earlier) <= getEndDate(later) &&
+    getStartDate(later) <= getEndDate(earlier)
+  );
+}
+
+/** True when `later` starts with the last departure of `earlier`, on every date of `earlier`. */
+function continuesBand(later: ServiceBand, earlier: ServiceBand): boolean {
+  return (
+    later.firstDepartureSeconds === earlier.lastDepartureSeconds &&
+    countDepartures(earlier) > 1 &&
+    getStartDate(later) <= getStartDate(earlier) &&
+    getEndDate(later) >= getEndDate(earlier)
+  );
 }
 
 /**
  * Bands written as 07:00-09:00 and 09:00-17:00 mean one departure at 09:00, which stays with the
  * later band. Any other row that starts on a departure of another would list trips twice.
  */
-function resolveOverlap(
-  earlier: Located<ServiceBand>,
-  later: Located<ServiceBand>,
-  errors: ErrorCollector,
-): void {
-  const sharedSeconds = later.firstDepartureSeconds;
-  const sharesDate =
-    getStartDate(earlier) <= getEndDate(later) && getStartDate(later) <= getEndDate(earlier);
-  if (!sharesDate || !hasDeparture(earlier, sharedSeconds)) return;
-
-  const coversDates =
-    getStartDate(later) <= getStartDate(earlier) && getEndDate(later) >= getEndDate(earlier);
-  const isBoundary = sharedSeconds === earlier.lastDepartureSeconds && countDepartures(earlier) > 1;
-  if (coversDates && isBoundary) {
-    earlier.lastDepartureSeconds -= earlier.headwaySeconds;
-  } else {
-    const reason = `is also a departure of row ${earlier.location.rowNumber} on the same dates`;
-    errors.addCellError(
-      later.location,
-      'first_departure',
-      formatServiceTime(sharedSeconds),
-      reason,
-    );
-  }
-}
-
-function resolveOverlaps(bands: Located<ServiceBand>[], errors: ErrorCollector): void {
-  const runningBandsByDirectionId = new Map<string, Set<Located<ServiceBand>>>();
-  for (const band of bands.toSorted((a, b) => a.firstDepartureSeconds - b.firstDepartureSeconds)) {
-    const runningBands = getOrCreate(runningBandsByDirectionId, band.directionId, () => new Set());
-    for (const earlier of runningBands) {
-      if (earlier.lastDepartureSeconds < band.firstDepartureSeconds) runningBands.delete(earlier);
-      else resolveOverlap(earlier, band, errors);
+function resolveOverlaps(directionBands: Located<ServiceBand>[], errors: ErrorCollector): void {
+  const bands = directionBands.toSorted(
+    (a, b) => a.firstDepartureSeconds - b.firstDepartureSeconds,
+  );
+  for (const [index, later] of bands.entries()) {
+    const overlappedBands = bands.slice(0, index).filter((band) => startsOnDeparture(later, band));
+    const conflict = overlappedBands.find((earlier) => !continuesBand(later, earlier));
+    if (conflict) {
+      const value = formatServiceTime(later.firstDepartureSeconds);
+      const reason = `is also a departure of row ${conflict.location.rowNumber} on the same dates`;
+      errors.addCellError(later.location, 'first_departure', value, reason);
+    } else {
+      for (const earlier of overlappedBands) earlier.lastDepartureSeconds -= earlier.headwaySeconds;
     }
-    runningBands.add(band);
   }
 }
 
@@ -114,6 +108,12 @@ export function parseServiceDays(file: InputFile, context: ImportContext): Locat
       stopOffsetsSeconds: row.stop_offsets_min,
     };
   });
-  resolveOverlaps(bands, errors);
+  for (const [directionId, directionBands] of groupBy(bands, (band) => band.directionId)) {
+    if (directionBands.length <= MAX_ROWS_PER_DIRECTION) resolveOverlaps(directionBands, errors);
+    else
+      errors.add(
+        `${file.fileName}: direction "${directionId}" has over ${MAX_ROWS_PER_DIRECTION} rows`,
+      );
+  }
   return bands;
 }

@@ -13,6 +13,7 @@ import type { TimetableDraft } from './timetableDraft';
 
 /** The sum of the dates of all bands, which is what the database stores. */
 const MAX_SERVICE_DAY_COUNT = 10_000_000;
+const MAX_STOPS_PER_DIRECTION = 500;
 const MAX_STOP_TO_SHAPE_METERS = 500;
 /** Swapped coordinates, or a lost minus sign, move a stop much further than this. */
 const MAX_STOP_SPACING_METERS = 500_000;
@@ -74,8 +75,10 @@ function checkReferences(draft: TimetableDraft, errors: ErrorCollector): void {
 function checkRoutes(draft: TimetableDraft, errors: ErrorCollector): void {
   const stopsById = indexById(draft.stops);
   for (const { location, stopIds, shape } of draft.directions) {
-    if (stopIds.length < 2) {
-      errors.addCellError(location, 'stop_ids', stopIds.join('|'), 'has fewer than 2 stops');
+    if (stopIds.length < 2 || stopIds.length > MAX_STOPS_PER_DIRECTION) {
+      const reason = `does not have 2 to ${MAX_STOPS_PER_DIRECTION} stops`;
+      errors.addCellError(location, 'stop_ids', stopIds.join('|'), reason);
+      continue;
     }
     const stops = stopIds.flatMap((stopId) => stopsById.get(stopId) ?? []);
     if (stops.length < 2) continue;
