@@ -1,1 +1,36 @@
-export const airport = {};
+export const airport = {
+  title: 'Airport shuttle',
+  confirmTitle: 'Confirm your airport shuttle',
+  changedTitle: 'Your airport shuttle has changed',
+  cancelledTitle: 'Your airport shuttle is cancelled',
+  cancelledMessage:
+    'It was on {{date}} at {{time}}, from {{stop}}. Ask your team manager for a new one.',
+  changes: {
+    date: 'Now on {{current}}, not {{previous}}.',
+    time: 'Now at {{current}}, not {{previous}}.',
+    stop: 'Now from {{current}}, not {{previous}}.',
+  },
+  status: {
+    unconfirmed: 'Not confirmed yet',
+    confirmed: 'Confirmed',
+    past: 'Departure time has passed',
+  },
+  pickupStop: 'Pickup stop',
+  unknownStop: 'Stop not in the timetable',
+  destination: 'Airport',
+  reminderNote: 'We’ll remind you {{atTime}}.',
+  confirmNote: 'Confirm so the transport team knows you’re coming.',
+  confirmedNote: 'Confirmed {{atTime}}. Have a good trip home!',
+  pastNote: 'Missed it? Tell your team manager right away.',
+  reminderOff: 'Notifications are off, so we can’t remind you.',
+  enableReminder: 'Turn on',
+  confirm: 'Confirm',
+  confirming: 'Confirming…',
+  confirmationOffline: 'Not confirmed: you need a connection.',
+  confirmationFailed: 'Not confirmed. Try again.',
+  changedBeforeConfirmation: 'Not confirmed: your trip has just changed.',
+  offlineMessage: 'Connect once to see your airport shuttle. After that it’s saved on your phone.',
+  noTripTitle: 'No airport shuttle yet',
+  noTripMessage: 'Your trip appears here once the transport team has planned it.',
+  seeLines: 'See all lines',
+};

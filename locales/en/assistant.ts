@@ -1,1 +1,28 @@
-export const assistant = {};
+export const assistant = {
+  name: 'Jojo',
+  subtitle: 'Answers from the timetable',
+  greeting: 'Hi! Ask me about any line, stop or venue. My times are planned ones, not live.',
+  suggestions: {
+    nextDeparture: 'Next departure',
+    lineTimetable: 'Line timetable',
+    getOff: 'Where do I get off?',
+  },
+  inputLabel: 'Ask Jojo',
+  send: 'Send',
+  typing: 'Jojo is typing',
+  spokenQuestion: 'You: {{text}}',
+  spokenAnswer: 'Jojo: {{text}}',
+  notFound: "I couldn't find that — check the Lines tab.",
+  failures: {
+    offline: 'Assistant needs a connection',
+    rate_limited: 'That’s a lot of questions! Give me a minute.',
+    refused: 'I can’t answer that right now. The Lines list has every timetable.',
+    failed: 'That didn’t work. Try again.',
+  },
+  offlineHint: 'The FAQ and the timetables still work offline.',
+  seeLine: 'See line {{line}}',
+  seeStop: 'See {{stop}}',
+  seeLines: 'See all lines',
+  openFaq: 'Open the FAQ',
+  showMore: 'Show {{total}} more',
+};
