@@ -1,11 +1,6 @@
-import type { LiveActivityContent } from '@tukki/transit';
+import type { FinalContent, LiveActivityContent } from '@tukki/transit';
 
 import type { Unsubscribe } from './notifications';
-
-export interface FinalContent {
-  content: LiveActivityContent;
-  dismissAtMs: number;
-}
 
 /** A Live Activity on iOS and an ongoing notification on Android. */
 export interface LiveActivityService {
@@ -13,7 +8,7 @@ export interface LiveActivityService {
   start: (content: LiveActivityContent) => Promise<string | null>;
   update: (activityId: string, content: LiveActivityContent) => Promise<void>;
   /** Removes the activity, at once unless `finalContent` is given. */
-  end: (activityId: string, finalContent?: FinalContent) => Promise<void>;
+  end: (activityId: string, finalContent?: FinalContent | null) => Promise<void>;
   /** Reports the current push token of each running activity, then every new or rotated one. */
   addTokenListener: (listener: (activityId: string, token: string) => void) => Unsubscribe;
   /** Also reports, once, the last tap that had no listener, such as the one that launched the app. */

@@ -12,6 +12,7 @@ import { TrackHero } from '@/components/tracking/TrackHero';
 import { WalkBanner } from '@/components/tracking/WalkBanner';
 import { FeedGate } from '@/components/transit/FeedGate';
 import { LineBadge } from '@/components/transit/LineBadge';
+import { LiveFailureBanner } from '@/components/transit/LiveFailureBanner';
 import { NoticeStrip } from '@/components/transit/NoticeStrip';
 import { StaleFeedBanner } from '@/components/transit/StaleFeedBanner';
 import { AppText } from '@/components/ui/AppText';
@@ -92,7 +93,10 @@ function RunningTracking({ record, timetable, navigation }: RunningTrackingProps
       {isRunningLocally(record) ? (
         <LocalTrackingBanner trackingId={tracking.id} />
       ) : (
-        <StaleFeedBanner />
+        <>
+          <StaleFeedBanner />
+          <LiveFailureBanner lineIds={[line.id]} />
+        </>
       )}
       <NoticeStrip lineIds={[line.id]} />
       <WalkBanner view={view} />

@@ -1,12 +1,11 @@
-import { ANDROID_CHANNEL_IDS, type LiveActivityContent } from '@tukki/transit';
+import {
+  ANDROID_CHANNEL_IDS,
+  getOngoingNotificationId,
+  type LiveActivityContent,
+} from '@tukki/transit';
 import * as Notifications from 'expo-notifications';
 
 import type { LiveActivityService } from '../liveActivity';
-
-/** Equals the tag of the server's updates, which therefore replace the notification in place. */
-export function getOngoingNotificationId(trackingId: string): string {
-  return `${trackingId}:ongoing`;
-}
 
 function displayContent(
   kind: 'ongoing' | 'final',

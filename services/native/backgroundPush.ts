@@ -1,9 +1,9 @@
+import { getOngoingNotificationId } from '@tukki/transit';
 import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import type { TrackingNotificationData } from '../notifications';
-import { getOngoingNotificationId } from './androidLiveActivity';
 
 const TASK_NAME = 'tracking-push';
 

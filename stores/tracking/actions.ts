@@ -10,9 +10,9 @@ import { randomUUID } from 'expo-crypto';
 import type { AppServices } from '@/services/types';
 
 import { useSettingsStore } from '../settingsStore';
-import { endActivity, startActivity } from './activity';
+import { startActivity } from './activity';
+import { endTracking } from './endTracking';
 import { evaluateRecord, getEvaluationContext } from './evaluation';
-import { cancelLocalAlert } from './localAlert';
 import { advancePhoneTracking } from './phoneOwner';
 import { enqueueDeviceTask } from './serialQueue';
 import { syncWithServer } from './serverSync';
@@ -21,7 +21,6 @@ import {
   findRunningRecord,
   getRunningRecords,
   isServerOwned,
-  markEnded,
   updateRecord,
   useTrackingStore,
   type TrackingRecord,
@@ -85,22 +84,17 @@ export function startTracking(services: AppServices, target: TrackingTarget): St
   return { status: 'started', id };
 }
 
-function removeFromDevice(services: AppServices, record: TrackingRecord): Promise<unknown> {
-  const { id } = record.tracking;
-  markEnded(record, null);
+function removeFromDevice(services: AppServices, id: string): Promise<unknown> {
   return Promise.all([
-    cancelLocalAlert(services, id),
-    endActivity(services, id),
+    endTracking(services, id, null),
     enqueueDeviceTask(() => services.notifications.dismiss(id)),
   ]);
 }
 
 /** Ends a tracking on the phone at once, and on the server as soon as it can be reached. */
 export async function stopTracking(services: AppServices, id: string): Promise<void> {
-  const record = findRunningRecord(id);
-  if (!record) return;
   addPendingStop(id);
-  await Promise.all([removeFromDevice(services, record), syncWithServer(services)]);
+  await Promise.all([removeFromDevice(services, id), syncWithServer(services)]);
 }
 
 /** Offers a tracking to the server again. Resolves to true when the server has accepted it. */
@@ -116,5 +110,5 @@ export async function retryRegistration(services: AppServices, id: string): Prom
 /** For the end of a session. Sends no request, since the session's trackings end with it. */
 export async function clearTrackings(services: AppServices): Promise<void> {
   const { records } = useTrackingStore.getState();
-  await Promise.all(records.map((record) => removeFromDevice(services, record)));
+  await Promise.all(records.map(({ tracking }) => removeFromDevice(services, tracking.id)));
 }

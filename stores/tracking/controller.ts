@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { MS_PER_SECOND } from '@tukki/transit';
+import { getFinalContent, MS_PER_SECOND } from '@tukki/transit';
 
 import type { AppServices } from '@/services/types';
 
@@ -21,9 +21,13 @@ const TICK_INTERVAL_MS = 20 * MS_PER_SECOND;
 async function followServerTracking(services: AppServices, record: TrackingRecord): Promise<void> {
   const context = getEvaluationContext();
   if (!context) return;
-  const { shouldAlert, endReason } = evaluateRecord(record, context);
-  if (endReason === 'timeout') await endTracking(services, record.tracking.id);
-  else if (shouldAlert || endReason) requestRefresh();
+  const evaluation = evaluateRecord(record, context);
+  const { tracking, shouldAlert, endReason } = evaluation;
+  if (endReason === 'timeout') {
+    await endTracking(services, tracking.id, endReason, getFinalContent(evaluation, context));
+  } else if (shouldAlert || endReason) {
+    requestRefresh();
+  }
 }
 
 async function advanceTrackings(services: AppServices): Promise<void> {

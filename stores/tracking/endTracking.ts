@@ -1,27 +1,20 @@
-import type { TrackingEndReason } from '@tukki/transit';
+import type { FinalContent, TrackingEndReason } from '@tukki/transit';
 
 import type { AppServices } from '@/services/types';
 
-import { endActivity, getFinalContent } from './activity';
-import { evaluateRecord, getEvaluationContext } from './evaluation';
+import { endActivity } from './activity';
 import { cancelLocalAlert } from './localAlert';
 import { findRunningRecord, markEnded } from './trackingStore';
 
-/**
- * Ends a tracking on the phone by the rules, as opposed to the rider's Stop. Without `endReason`
- * the phone's own evaluation supplies it, if it can.
- */
+/** Ends a tracking on the phone. Without `finalContent` its live activity is removed at once. */
 export async function endTracking(
   services: AppServices,
   id: string,
-  endReason?: TrackingEndReason,
+  endReason: TrackingEndReason | null,
+  finalContent: FinalContent | null = null,
 ): Promise<void> {
   const record = findRunningRecord(id);
   if (!record) return;
-  const context = getEvaluationContext();
-  markEnded(record, endReason ?? (context && evaluateRecord(record, context).endReason));
-  await Promise.all([
-    cancelLocalAlert(services, id),
-    endActivity(services, id, context ? getFinalContent(record, context) : undefined),
-  ]);
+  markEnded(record, endReason);
+  await Promise.all([cancelLocalAlert(services, id), endActivity(services, id, finalContent)]);
 }

@@ -1,4 +1,4 @@
-import { getRemovedText } from '@tukki/transit';
+import { getFinalContent, getRemovedText } from '@tukki/transit';
 
 import type { AppServices } from '@/services/types';
 
@@ -31,11 +31,12 @@ export async function advancePhoneTracking(services: AppServices, id: string): P
   const context = getEvaluationContext();
   if (!record || !context || isServerOwned(record)) return;
 
-  const { departure, endReason } = evaluateRecord(record, context);
+  const evaluation = evaluateRecord(record, context);
+  const { departure, endReason } = evaluation;
   if (endReason) {
     // The server may hold it after all, if only its reply was lost.
     addPendingStop(id);
-    await endTracking(services, id, endReason);
+    await endTracking(services, id, endReason, getFinalContent(evaluation, context));
     if (endReason === 'removed') await notifyRemoval(services, id, context);
     return;
   }

@@ -67,7 +67,7 @@ export async function registerTracking(services: AppServices, id: string): Promi
     await sendRegistration(services, id, device);
   } catch (error) {
     if (!hasErrorKind(error, 'client')) await fallBackToPhone(services, id, 'unreachable');
-    else if (error.code === 'nothing_to_track') await endTracking(services, id);
+    else if (error.code === 'nothing_to_track') await endTracking(services, id, null);
     else await fallBackToPhone(services, id, 'refused');
   }
 }

@@ -50,7 +50,7 @@ async function refreshServerTrackings(services: AppServices): Promise<void> {
   const trackingsById = indexById(await services.pushGateway.listTrackings());
   for (const id of ids) {
     const tracking = trackingsById.get(id);
-    if (!tracking) await endTracking(services, id);
+    if (!tracking) await endTracking(services, id, null);
     else if (findRunningRecord(id)) updateRecord(id, { tracking });
   }
   // One that the phone failed to store would count towards the limit, with no way to stop it.
