@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AirportShuttleScreen } from '@/app/airport/AirportShuttleScreen';
 import { SignInScreen } from '@/app/auth/SignInScreen';
 import { WelcomeScreen } from '@/app/auth/WelcomeScreen';
 import { TripDetailScreen } from '@/app/departure/TripDetailScreen';
@@ -59,6 +60,7 @@ export function RootNavigator(): ReactElement {
                 component={TrackScreen}
                 options={{ animation: 'slide_from_bottom' }}
               />
+              <Stack.Screen name="AirportShuttle" component={AirportShuttleScreen} />
               <Stack.Screen name="Faq" component={FaqScreen} />
               <Stack.Screen name="Notices" component={NoticesScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
