@@ -1,0 +1,46 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+const PLATFORMS = ['ios', 'android'] as const;
+
+/** app.config.ts refuses a release without these. The bundles are measured and never shipped. */
+const EXAMPLE_VARIABLES = {
+  EXPO_PUBLIC_API_URL: 'https://api.example.org',
+  GOOGLE_MAPS_IOS_API_KEY: 'example',
+  GOOGLE_MAPS_ANDROID_API_KEY: 'example',
+  GOOGLE_SERVICES_FILE: './google-services.json',
+};
+
+export interface BundleSummary {
+  platform: (typeof PLATFORMS)[number];
+  byteCount: number;
+  /** The modules in the bundle, relative to the repository root and with a leading slash. */
+  sourcePaths: string[];
+}
+
+function readBundle(outputDirectory: string, platform: BundleSummary['platform']): BundleSummary {
+  const metadata = JSON.parse(readFileSync(path.join(outputDirectory, 'metadata.json'), 'utf8'));
+  const bundlePath = path.join(outputDirectory, metadata.fileMetadata[platform].bundle);
+  const sourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  return { platform, byteCount: statSync(bundlePath).size, sourcePaths: sourceMap.sources };
+}
+
+/** Exports the production entry for both platforms into a temporary directory. */
+export function exportBundles({ isBytecode }: { isBytecode: boolean }): BundleSummary[] {
+  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'tukki-export-'));
+  const options = ['--source-maps', '--output-dir', outputDirectory];
+  if (!isBytecode) options.push('--no-bytecode');
+  try {
+    execFileSync('npx', ['expo', 'export', ...options], {
+      cwd: ROOT_DIRECTORY,
+      env: { ...process.env, ...EXAMPLE_VARIABLES, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    });
+    return PLATFORMS.map((platform) => readBundle(outputDirectory, platform));
+  } finally {
+    rmSync(outputDirectory, { recursive: true });
+  }
+}
