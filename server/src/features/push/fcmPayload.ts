@@ -1,5 +1,6 @@
 import {
   ANDROID_CHANNEL_IDS,
+  getOngoingNotificationId,
   MS_PER_SECOND,
   type LiveActivityContent,
   type NotificationText,
@@ -24,7 +25,7 @@ function createTextData({ title, body }: NotificationText): Record<string, strin
 function createOngoingData(content: LiveActivityContent): Record<string, string> {
   return {
     ...createTextData(content.ongoingText),
-    tag: `${content.props.trackingId}:ongoing`,
+    tag: getOngoingNotificationId(content.props.trackingId),
     channelId: ANDROID_CHANNEL_IDS.tracking,
     color: content.props.lineColour,
   };

@@ -1,5 +1,8 @@
 import { MS_PER_SECOND } from '@tukki/transit';
 import { JWT } from 'google-auth-library';
+import http, { type IncomingMessage } from 'node:http';
+import https from 'node:https';
+import { text } from 'node:stream/consumers';
 import { z } from 'zod';
 
 import { createFcmMessage } from './fcmPayload';
@@ -22,20 +25,33 @@ const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
 const QUOTA_RETRY_AFTER_MS = 60 * MS_PER_SECOND;
 const DEFAULT_RETRY_AFTER_MS = 10 * MS_PER_SECOND;
 
-const errorBodySchema = z.object({
-  error: z.object({ details: z.array(z.object({ errorCode: z.string().optional() })) }),
-});
+const ERROR_CODE_PATTERN = /"errorCode":\s*"(\w+)"/;
 
-async function classifyFailure(response: Response): Promise<PushResult> {
-  const { status, headers } = response;
-  const body = errorBodySchema.safeParse(await response.json().catch(() => null)).data;
-  const errorCode = body?.error.details.find((detail) => detail.errorCode)?.errorCode;
-  const reason = errorCode ?? `HTTP ${status}`;
+/** Uses Node's keep-alive agent, since `fetch` costs several times more CPU for each request. */
+function postJson(url: string, accessToken: string, body: unknown): Promise<IncomingMessage> {
+  const transport = url.startsWith('https:') ? https : http;
+  const headers = { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json' };
+  return new Promise((resolve, reject) => {
+    const request = transport.request(url, { method: 'POST', headers, timeout: PUSH_TIMEOUT_MS });
+    request
+      .on('response', resolve)
+      .on('error', reject)
+      .on('timeout', () => request.destroy(new Error(`no response in ${PUSH_TIMEOUT_MS} ms`)))
+      .end(JSON.stringify(body));
+  });
+}
+
+async function classifyResponse(response: IncomingMessage): Promise<PushResult> {
+  const { statusCode: status = 0, headers } = response;
+  // The connection is reused only once the body has been read.
+  const body = await text(response);
+  if (status === 200) return { outcome: 'sent' };
+  const reason = ERROR_CODE_PATTERN.exec(body)?.[1] ?? `HTTP ${status}`;
   if (reason === 'UNREGISTERED') return { outcome: 'dead_token', reason };
   if (status !== 429 && status < 500) return { outcome: 'rejected', reason };
 
   const defaultMs = status === 429 ? QUOTA_RETRY_AFTER_MS : DEFAULT_RETRY_AFTER_MS;
-  const retryAfterMs = Number(headers.get('retry-after')) * MS_PER_SECOND || defaultMs;
+  const retryAfterMs = Number(headers['retry-after']) * MS_PER_SECOND || defaultMs;
   return { outcome: 'unavailable', reason, retryAfterMs };
 }
 
@@ -56,16 +72,8 @@ export function createFcmSender({ serviceAccount, url }: FcmOptions): PushSender
     async send(message, nowMs) {
       try {
         const { token } = await authClient.getAccessToken();
-        const response = await fetch(sendUrl, {
-          method: 'POST',
-          headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
-          body: JSON.stringify({ message: createFcmMessage(message, nowMs) }),
-          signal: AbortSignal.timeout(PUSH_TIMEOUT_MS),
-        });
-        if (!response.ok) return await classifyFailure(response);
-        // The connection is reused only once the body has been read.
-        await response.arrayBuffer();
-        return { outcome: 'sent' };
+        const body = { message: createFcmMessage(message, nowMs) };
+        return await classifyResponse(await postJson(sendUrl, token ?? '', body));
       } catch (error) {
         return {
           outcome: 'unavailable',

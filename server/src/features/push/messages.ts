@@ -1,4 +1,4 @@
-import type { LiveActivityContent, NotificationText } from '@tukki/transit';
+import type { FinalContent, LiveActivityContent, NotificationText } from '@tukki/transit';
 
 export const PLATFORMS = ['ios', 'android'] as const;
 export type Platform = (typeof PLATFORMS)[number];
@@ -25,8 +25,8 @@ export interface UpdateMessage extends Recipient {
 
 export interface EndMessage extends Recipient {
   kind: 'end';
-  /** What stays on screen, and until when; null removes the live activity at once. */
-  final: { content: LiveActivityContent; dismissAtMs: number } | null;
+  /** Null removes the live activity at once. */
+  final: FinalContent | null;
 }
 
 export type PushMessage = NotificationMessage | UpdateMessage | EndMessage;

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { createAlertPushes, type Push } from './pushes';
 import type { ServiceContext } from './serviceContext';
 import { readSnapshot } from './snapshot';
+import { splitIntoBatches } from '../../common/batches';
 import type { Database } from '../../database/connection';
 
 /** A job sends its items in parallel, and after a crash all of them are sent again. */
@@ -34,8 +35,8 @@ export async function enqueueItems<TName extends keyof JobItems>(
   items: JobItems[TName][],
   { failedAttemptCount, delayMs } = { failedAttemptCount: 0, delayMs: 0 },
 ): Promise<void> {
-  for (let index = 0; index < items.length; index += ITEMS_PER_JOB) {
-    const payload = { items: items.slice(index, index + ITEMS_PER_JOB), failedAttemptCount };
+  for (const batch of splitIntoBatches(items, ITEMS_PER_JOB)) {
+    const payload = { items: batch, failedAttemptCount };
     await sql`
       SELECT graphile_worker.add_job(
         ${name}, ${JSON.stringify(payload)}, priority => ${JOB_PRIORITIES[name]},

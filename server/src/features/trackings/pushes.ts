@@ -1,20 +1,19 @@
 import {
   getAlertText,
+  getFinalContent,
   getLiveActivityContent,
   getRemovedText,
   MS_PER_HOUR,
   MS_PER_MINUTE,
-  type TrackingEvaluation,
 } from '@tukki/transit';
 
 import type { Snapshot } from './snapshot';
 import type { TrackingRow } from './tables';
-import type { EndMessage, Platform, PushMessage } from '../push/messages';
+import type { Platform, PushMessage } from '../push/messages';
 
 /** A bus may be this much later than the estimate that its alert was sent with. */
 const ALERT_EXPIRY_MARGIN_MS = 2 * MS_PER_MINUTE;
 const REMOVED_EXPIRY_MS = MS_PER_HOUR;
-const FINAL_CONTENT_DURATION_MS = 5 * MS_PER_MINUTE;
 const URGENT_UPDATE_WINDOW_MS = 10 * MS_PER_MINUTE;
 
 export interface Push {
@@ -69,23 +68,11 @@ export function createDismissalPushes(row: TrackingRow): Push[] {
   return addressMessage(row, { kind: 'end', final: null });
 }
 
-/** Content stays when the bus is still expected, or when no alert came and the rider must see why. */
-function getFinalContent(
-  row: TrackingRow,
-  evaluation: TrackingEvaluation,
-  { schedule, nowMs }: Snapshot,
-): EndMessage['final'] {
-  const { departure, endReason } = evaluation;
-  const content = getLiveActivityContent(evaluation, { schedule, locale: row.locale, nowMs });
-  if (!content || (endReason === 'timeout' && !departure)) return null;
-  return { content, dismissAtMs: (departure?.timeMs ?? nowMs) + FINAL_CONTENT_DURATION_MS };
-}
-
-export function createEndPushes(row: TrackingRow, snapshot: Snapshot): Push[] {
-  const { evaluate, nowMs } = snapshot;
+export function createEndPushes(row: TrackingRow, { evaluate, schedule, nowMs }: Snapshot): Push[] {
   const evaluation = evaluate(row.tracking);
   if (evaluation.endReason !== 'removed') {
-    return addressMessage(row, { kind: 'end', final: getFinalContent(row, evaluation, snapshot) });
+    const final = getFinalContent(evaluation, { schedule, locale: row.locale, nowMs });
+    return addressMessage(row, { kind: 'end', final });
   }
   const text = getRemovedText(row.locale);
   return [

@@ -1,4 +1,5 @@
 import type { Locale, Tracking } from '@tukki/transit';
+import type { GeneratedAlways } from 'kysely';
 
 import type { Platform } from '../push/messages';
 
@@ -16,5 +17,5 @@ export interface TrackingRow {
 }
 
 export interface TrackingTables {
-  trackings: TrackingRow;
+  trackings: TrackingRow & { evaluation_key: GeneratedAlways<string> };
 }

@@ -5,6 +5,7 @@ import { lockLines, saveVehicles, selectVehicleStates } from './queries';
 import type { IngestResult, Rejection } from './schemas';
 import { saveObservations } from './segmentTimes';
 import { validateReport } from './validateReport';
+import { splitIntoBatches } from '../../common/batches';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/connection';
 
@@ -42,8 +43,8 @@ export async function ingestPositions(
   }
 
   reports.sort((first, second) => Date.parse(first.timestamp) - Date.parse(second.timestamp));
-  for (let index = 0; index < reports.length; index += REPORTS_PER_TRANSACTION) {
-    await storeReports(database, timetable, reports.slice(index, index + REPORTS_PER_TRANSACTION));
+  for (const batch of splitIntoBatches(reports, REPORTS_PER_TRANSACTION)) {
+    await storeReports(database, timetable, batch);
   }
   return { acceptedCount: reports.length, rejected };
 }
