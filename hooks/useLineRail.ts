@@ -45,13 +45,19 @@ export interface RailBus {
   isWaiting: boolean;
 }
 
+/** Separates the times of two trips where no live bus does, so that they do not read as one trip. */
+interface RailPlannedBus {
+  kind: 'plannedBus';
+  key: string;
+}
+
 interface LineRail {
-  rows: (RailStop | RailBus)[];
+  rows: (RailStop | RailBus | RailPlannedBus)[];
   /** Set once no stop of the direction has a departure left today. */
   endOfServiceText: string | null;
 }
 
-/** Returns the stops of `direction` in order, each preceded by the live buses that approach it. */
+/** Returns the stops of `direction` in order, each preceded by the buses that approach it. */
 export function useLineRail(timetable: Timetable, line: Line, direction: Direction): LineRail {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -97,15 +103,28 @@ export function useLineRail(timetable: Timetable, line: Line, direction: Directi
     };
   }
 
-  function createBusRows({ stopIndex }: StopCall): RailBus[] {
-    return liveVehicles
+  function isTripChange(stopIndex: number): boolean {
+    const previous = nextDepartures
+      .slice(0, stopIndex)
+      .findLast((departure) => departure !== undefined);
+    const current = nextDepartures[stopIndex];
+    return (
+      previous !== undefined && current?.source === 'scheduled' && current.trip !== previous.trip
+    );
+  }
+
+  function createBusRows({ stopIndex }: StopCall): (RailBus | RailPlannedBus)[] {
+    const liveRows = liveVehicles
       .filter(({ nextStopIndex }) => nextStopIndex === stopIndex)
-      .map(({ vehicleId }) => ({
+      .map(({ vehicleId }): RailBus => ({
         kind: 'bus',
         key: `bus:${vehicleId}`,
         vehicleId,
         isWaiting: stopIndex === 0,
       }));
+    return liveRows.length === 0 && isTripChange(stopIndex)
+      ? [{ kind: 'plannedBus', key: `plannedBus:${stopIndex}` }]
+      : liveRows;
   }
 
   function getEndOfServiceText(): string | null {

@@ -21,8 +21,9 @@ export function useLineServiceText(timetable: Timetable, line: Line): string {
   }
   const { headwayMin, firstDepartureMs, lastDepartureMs } = service.summary;
   if (!headwayMin) return t('lines.singleShuttle', { time: formatClockTime(firstDepartureMs) });
+  const isHourly = headwayMin.min === 60 && headwayMin.max === 60;
   return joinDetails(
-    t('lines.every', { duration: formatDurationRange(headwayMin) }),
+    isHourly ? t('lines.hourly') : t('lines.every', { duration: formatDurationRange(headwayMin) }),
     t(`lines.service.${service.kind}`, {
       firstTime: formatClockTime(firstDepartureMs),
       lastTime: formatClockTime(lastDepartureMs),

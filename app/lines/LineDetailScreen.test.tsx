@@ -90,6 +90,19 @@ describe('the rail', () => {
     ]);
   });
 
+  it('separates the scheduled times of two trips', async () => {
+    jest.setSystemTime(parseEventTime('10:15'));
+
+    await renderLine();
+
+    expect(getSpokenLabels(/^(Stop S|Earlier)/)).toEqual([
+      'Stop S1, 10:20, Scheduled',
+      'Stop S2, 10:30, Scheduled',
+      'Earlier shuttle · scheduled',
+      'Stop S3, 10:20, Scheduled',
+    ]);
+  });
+
   it('gives no time at a stop without pickup', async () => {
     phone.api.feed = createTestFeed([{ noPickupStopIndexes: [1] }]);
 

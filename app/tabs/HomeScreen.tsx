@@ -1,8 +1,12 @@
-import type { Timetable } from '@tukki/transit';
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { Line, Timetable } from '@tukki/transit';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
+import { AirportBanner } from '@/components/airport/AirportBanner';
 import { FavouriteList } from '@/components/home/FavouriteList';
 import { FavouritesHint } from '@/components/home/FavouritesHint';
 import { HomeTitle } from '@/components/home/HomeTitle';
@@ -28,6 +32,16 @@ function Home({ timetable }: { timetable: Timetable }): ReactElement {
   const hasLines = timetable.lines.length > 0;
   const hasFavourites = favouriteLines.length > 0;
 
+  const listRef = useRef<FlashListRef<Line>>(null);
+  const isMotionReduced = useReducedMotion();
+  useScrollToTop(listRef);
+
+  // A starred line leaves its row for the top of the screen, so the screen follows it.
+  const newestFavouriteId = favouriteLines[0]?.id;
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
+  }, [newestFavouriteId, isMotionReduced]);
+
   const header = (
     <View style={styles.header}>
       <HomeTitle stops={timetable.stops} />
@@ -41,6 +55,7 @@ function Home({ timetable }: { timetable: Timetable }): ReactElement {
       ) : (
         hasLines && <FavouritesHint />
       )}
+      <AirportBanner />
       <NoticeStrip />
       <ShortcutTiles />
       {otherLines.length > 0 && (
@@ -53,6 +68,7 @@ function Home({ timetable }: { timetable: Timetable }): ReactElement {
   return (
     <Screen isScrollable={false}>
       <ScreenList
+        ref={listRef}
         data={otherLines}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={header}

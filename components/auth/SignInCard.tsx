@@ -1,3 +1,4 @@
+import { normalizeAccreditationNumber } from '@tukki/transit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -38,7 +39,7 @@ export function SignInCard(): ReactElement {
         variant="section"
         value={input}
         onChangeText={(text) => {
-          setInput(text);
+          setInput(normalizeAccreditationNumber(text));
           clearError();
         }}
         onSubmitEditing={() => signIn(input)}

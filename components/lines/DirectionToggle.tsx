@@ -9,6 +9,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
+import { joinDetails } from '@/locales/text';
 
 import { DirectionSheet } from './DirectionSheet';
 import { getLineHeaderColours } from './lineHeaderColours';
@@ -51,7 +52,7 @@ export function DirectionToggle({
     <>
       <Icon name={isLoop ? 'sync' : 'arrow-forward'} size={18} style={{ color: text }} />
       <AppText variant="label" style={[styles.headsign, { color: text }]}>
-        {formatHeadsign(direction)}
+        {joinDetails(isLoop && t('lines.loop'), formatHeadsign(direction))}
       </AppText>
     </>
   );

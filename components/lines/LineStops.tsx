@@ -10,7 +10,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACING } from '@/constants/theme';
 import { useLineRail } from '@/hooks/useLineRail';
 
-import { RailBusRow } from './RailBusRow';
+import { RailBusRow, RailPlannedBusRow } from './RailBusRow';
 import { RailStopRow } from './RailStopRow';
 
 interface LineStopsProps {
@@ -23,6 +23,21 @@ export function LineStops({ timetable, line, direction }: LineStopsProps): React
   const { t } = useTranslation();
   const { rows, endOfServiceText } = useLineRail(timetable, line, direction);
   const hasLiveBus = rows.some(({ kind }) => kind === 'bus');
+
+  function renderRow(row: (typeof rows)[number], index: number): ReactElement {
+    const railProps = { lineColour: line.colour, isFirst: index === 0 };
+    switch (row.kind) {
+      case 'bus':
+        return <RailBusRow key={row.key} bus={row} direction={direction} {...railProps} />;
+      case 'plannedBus':
+        return <RailPlannedBusRow key={row.key} lineColour={line.colour} />;
+      case 'stop':
+        return (
+          <RailStopRow key={row.key} stop={row} isLast={index === rows.length - 1} {...railProps} />
+        );
+    }
+  }
+
   return (
     <>
       {endOfServiceText !== null && (
@@ -36,27 +51,7 @@ export function LineStops({ timetable, line, direction }: LineStopsProps): React
           </AppText>
         }
       />
-      <Card style={styles.card}>
-        {rows.map((row, index) =>
-          row.kind === 'bus' ? (
-            <RailBusRow
-              key={row.key}
-              bus={row}
-              direction={direction}
-              lineColour={line.colour}
-              isFirst={index === 0}
-            />
-          ) : (
-            <RailStopRow
-              key={row.key}
-              stop={row}
-              lineColour={line.colour}
-              isFirst={index === 0}
-              isLast={index === rows.length - 1}
-            />
-          ),
-        )}
-      </Card>
+      <Card style={styles.card}>{rows.map(renderRow)}</Card>
     </>
   );
 }

@@ -41,3 +41,10 @@ export const RailBusRow = memoByValue(function RailBusRow({
     />
   );
 });
+
+export const RailPlannedBusRow = memoByValue(function RailPlannedBusRow({
+  lineColour,
+}: Pick<RailBusRowProps, 'lineColour'>): ReactElement {
+  const { t } = useTranslation();
+  return <StopRailRow marker="plannedBus" lineColour={lineColour} title={t('lines.earlierBus')} />;
+});

@@ -31,7 +31,7 @@ export const RailStopRow = memoByValue(function RailStopRow({
     time?.isLate && !isLive && t('transit.late'),
     time?.isLast && t('transit.last'),
   );
-  const subtitle = joinDetails(detail, time?.plannedText);
+  const subtitle = [detail, time?.plannedText].filter(Boolean).join('\n');
 
   return (
     <StopRailRow

@@ -30,7 +30,11 @@ export function AccountCard(): ReactElement {
       <ConfirmedActionRow
         icon="star-outline"
         title={t('settings.clearFavourites.title')}
-        subtitle={t('settings.clearFavourites.subtitle', { favouriteCount })}
+        subtitle={
+          favouriteCount > 0
+            ? t('settings.clearFavourites.subtitle', { favouriteCount })
+            : t('settings.clearFavourites.none')
+        }
         question={t('settings.clearFavourites.question')}
         consequence={t('settings.clearFavourites.consequence')}
         onConfirm={favouriteCount > 0 ? confirmClear : undefined}

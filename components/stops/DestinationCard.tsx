@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
   heading: { paddingHorizontal: SPACING.md },
   tiles: { gap: 6, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
   row: { flexDirection: 'row' },
-  tile: { justifyContent: 'center', paddingVertical: SPACING.sm, borderRadius: RADII.tile },
+  tile: { paddingVertical: SPACING.sm, borderRadius: RADII.tile },
   rowTile: { flex: 1 },
 });

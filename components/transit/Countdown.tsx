@@ -27,11 +27,6 @@ export function Countdown({ label, align, hasPlannedTime }: CountdownProps): Rea
   const isWord = unit === null && value !== label.clockTime;
   return (
     <View style={{ alignItems: align ?? (isLargeText ? 'flex-start' : 'flex-end') }}>
-      {day !== null && (
-        <AppText variant="tag" colour="textSecondary">
-          {day}
-        </AppText>
-      )}
       <AppText variant="countdown" colour={colour}>
         {unit === null ? (
           <AppText variant={isWord ? 'section' : 'heading'} colour={colour} style={{ lineHeight }}>
@@ -44,6 +39,7 @@ export function Countdown({ label, align, hasPlannedTime }: CountdownProps): Rea
           <AppText variant="label" colour={colour} style={{ lineHeight }}>{` ${unit}`}</AppText>
         )}
       </AppText>
+      {day !== null && <AppText variant="tag">{day}</AppText>}
       <SourceTag source={source} />
       {isLate && source === 'scheduled' && (
         <AppText variant="tag" colour="warning">

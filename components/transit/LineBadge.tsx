@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 
 const SIZES = {
   small: { variant: 'label', frame: { minWidth: 30, minHeight: 28, borderRadius: 8 } },
-  medium: { variant: 'row', frame: { minWidth: 38, minHeight: 34, borderRadius: 10 } },
+  medium: { variant: 'row', frame: { minWidth: 40, minHeight: 34, borderRadius: 10 } },
   large: { variant: 'section', frame: { minWidth: 44, minHeight: 40, borderRadius: 12 } },
   header: { variant: 'heading', frame: { minWidth: 54, minHeight: 48, borderRadius: 14 } },
 } as const;
@@ -36,5 +36,5 @@ export function LineBadge({ line, size = 'medium', isInverted }: LineBadgeProps)
 }
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: 104, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 6 },
+  badge: { maxWidth: 104, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 5 },
 });

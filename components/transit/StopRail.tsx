@@ -10,8 +10,8 @@ import { useIsLargeText } from '@/hooks/useFontScale';
 import { useTheme } from '@/hooks/useTheme';
 import { joinSpoken } from '@/locales/text';
 
-/** `highlight` is the rider's stop. */
-export type RailMarker = 'stop' | 'highlight' | 'bus';
+/** `highlight` is the rider's stop; `plannedBus` is a bus that only the timetable locates. */
+type RailMarker = 'stop' | 'highlight' | 'bus' | 'plannedBus';
 
 interface RailProps {
   lineColour: string;
@@ -26,11 +26,16 @@ function Rail({ lineColour, marker = 'stop', isFirst, isLast }: RailProps): Reac
     stop: [styles.stop, { backgroundColor: colours.surface, borderColor: lineColour }],
     highlight: [styles.highlight, { backgroundColor: colours.accent, borderColor: colours.text }],
     bus: [styles.bus, { backgroundColor: lineColour, borderColor: colours.surface }],
+    plannedBus: [
+      styles.bus,
+      { backgroundColor: colours.surfaceMuted, borderColor: colours.surface },
+    ],
   };
   return (
     <View style={styles.rail}>
       <View style={[styles.track, !isFirst && { backgroundColor: lineColour }]} />
       <View style={[styles.marker, markerStyles[marker]]}>
+        {marker === 'plannedBus' && <Icon name="bus-outline" size={14} colour="textSecondary" />}
         {marker === 'bus' && (
           <Icon name="bus" size={14} style={{ color: getTextColour(lineColour) }} />
         )}
@@ -60,7 +65,7 @@ export function StopRailRow({
   ...railProps
 }: StopRailRowProps): ReactElement {
   const isLargeText = useIsLargeText();
-  const isBus = railProps.marker === 'bus';
+  const isBus = railProps.marker === 'bus' || railProps.marker === 'plannedBus';
   const content = (
     <>
       <Rail {...railProps} />

@@ -25,7 +25,7 @@ test('line and stop detail', async ({ app, server, page, capture }) => {
   await capture('line-detail');
 
   await page
-    .getByRole('button', { name: /Village, |^Village Main Gate/ })
+    .getByRole('button', { name: /^Village (Main Gate|Entrée principale)/ })
     .last()
     .click();
   await expect(page.getByRole('button', { name: app.t('lines.alertMe') })).toBeVisible();

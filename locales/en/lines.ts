@@ -9,6 +9,7 @@ export const lines = {
   unpublishedTitle: 'No timetable yet',
   unpublishedMessage: 'The lines will show here as soon as they are published.',
   every: 'Every {{duration}}',
+  hourly: 'Every hour',
   service: {
     upcoming: 'from {{firstTime}}',
     running: 'until {{lastTime}}',
@@ -43,6 +44,8 @@ export const lines = {
   venue: 'Venue',
   venues: 'Venues served',
   dropOffOnly: 'Drop-off only',
+  earlierBus: 'Earlier shuttle · scheduled',
+  loop: 'Loop',
   busWaiting: 'Bus waiting to leave',
   trackBus: 'Track this bus',
   trackLine: 'Track this line',

@@ -5,7 +5,8 @@ export const settings = {
   leadTimeHint: 'How long before the shuttle arrives. Applies to your next alerts.',
   clearFavourites: {
     title: 'Clear favourites',
-    subtitle: 'Starred lines: {{favouriteCount}}',
+    subtitle: '{{favouriteCount}} starred',
+    none: 'No starred line',
     question: 'Clear your favourites?',
     consequence: 'Your starred lines go back among the other lines on Home.',
     done: 'Favourites cleared',

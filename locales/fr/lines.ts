@@ -11,6 +11,7 @@ export const lines: typeof english = {
   unpublishedTitle: 'Pas encore d’horaires',
   unpublishedMessage: 'Les lignes s’afficheront ici dès leur publication.',
   every: 'Toutes les {{duration}}',
+  hourly: 'Toutes les heures',
   service: {
     upcoming: 'dès {{firstTime}}',
     running: 'jusqu’à {{lastTime}}',
@@ -45,6 +46,8 @@ export const lines: typeof english = {
   venue: 'Site',
   venues: 'Sites desservis',
   dropOffOnly: 'Descente uniquement',
+  earlierBus: 'Navette précédente · horaire prévu',
+  loop: 'Boucle',
   busWaiting: 'Navette au départ',
   trackBus: 'Suivre cette navette',
   trackLine: 'Suivre cette ligne',

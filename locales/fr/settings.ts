@@ -7,7 +7,8 @@ export const settings: typeof english = {
   leadTimeHint: 'Avant l’arrivée de la navette. Vaut pour vos prochaines alertes.',
   clearFavourites: {
     title: 'Effacer les favoris',
-    subtitle: 'Lignes en favori\u00a0: {{favouriteCount}}',
+    subtitle: '{{favouriteCount}} en favori',
+    none: 'Aucune ligne en favori',
     question: 'Effacer vos favoris\u00a0?',
     consequence: 'Vos lignes favorites retrouveront leur place parmi les autres.',
     done: 'Favoris effacés',
