@@ -8,6 +8,8 @@ import { createProblem } from '@/testing/fakeApi';
 import { getStorageKeys, runWithFullDisk } from '@/testing/storage';
 import { advanceTime, setAppActive, setOnline, setUpTestPhone } from '@/testing/testPhone';
 
+import { scheduleAirportReminder } from './airportReminder';
+import { airportTripQuery, useAirportTripStore } from './airportTripStore';
 import { toggleFavourite, useFavouritesStore } from './favouritesStore';
 import { feedQuery, getTimetable } from './feedQuery';
 import { queryClient } from './queryClient';
@@ -133,6 +135,19 @@ describe('expiry', () => {
 
     expect(useTrackingStore.getState().records).toEqual([]);
     expect(phone.services.liveActivity.store.getState().activities).toEqual([]);
+    expect(phone.services.notifications.store.getState().scheduled).toEqual([]);
+  });
+
+  it("leaves neither the first rider's airport trip nor its reminder to the next", async () => {
+    phone.api.routes['GET /airport-trip'] = { body: { id: 'trip-1', confirmed: false } };
+    await queryClient.fetchQuery(airportTripQuery);
+    const text = { title: 'Airport shuttle', body: 'Please confirm' };
+    await scheduleAirportReminder(phone.services, text, parseEventTime('16:00'));
+
+    await rejectToken();
+    await phone.signIn('ZZ99ZZ99');
+
+    expect(useAirportTripStore.getState().trip).toBeNull();
     expect(phone.services.notifications.store.getState().scheduled).toEqual([]);
   });
 });

@@ -5,6 +5,7 @@ import { clearDeviceStorage, createDeviceValue } from '@/services/storage/device
 import { createStoredValue, type StoredValue } from '@/services/storage/storedValue';
 import type { AppServices } from '@/services/types';
 
+import { clearAirportReminder } from './airportReminder';
 import { resetStores } from './createPersistedStore';
 import { restoreFeed } from './feedQuery';
 import { useFleetStore } from './fleetStore';
@@ -35,7 +36,11 @@ export async function saveClockOffset(): Promise<void> {
 async function clearRiderData(services: AppServices): Promise<void> {
   // This also aborts the requests in flight.
   queryClient.clear();
-  await Promise.allSettled([getStoredSession(services).remove(), clearTrackings(services)]);
+  await Promise.allSettled([
+    getStoredSession(services).remove(),
+    clearTrackings(services),
+    clearAirportReminder(services),
+  ]);
   resetStores('session');
   useFleetStore.setState(useFleetStore.getInitialState());
   dismissToast();
