@@ -6,6 +6,7 @@ import { collectDefaultMetrics } from 'prom-client';
 import { createApp } from './app';
 import { startPeriodicTask, type BackgroundTask } from './common/backgroundTask';
 import type { AppContext } from './context';
+import { startGtfsRealtimePolling } from './features/gtfsRealtime/poller';
 import { startTrackingService } from './features/trackings/service';
 import { startVehiclePurge } from './features/vehicles/purge';
 import { listen, type HttpServer } from './http/httpServer';
@@ -32,6 +33,9 @@ export async function startServer(
       run: sessionStore.deleteExpired,
     }),
   ];
+  if (config.GTFS_REALTIME_URL) {
+    tasks.push(startGtfsRealtimePolling(context, config.GTFS_REALTIME_URL));
+  }
 
   return {
     port: httpServer.port,
