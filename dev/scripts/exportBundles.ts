@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -11,7 +11,6 @@ const EXAMPLE_VARIABLES = {
   EXPO_PUBLIC_API_URL: 'https://api.example.org',
   GOOGLE_MAPS_IOS_API_KEY: 'example',
   GOOGLE_MAPS_ANDROID_API_KEY: 'example',
-  GOOGLE_SERVICES_FILE: './google-services.json',
 };
 
 export interface BundleSummary {
@@ -28,19 +27,32 @@ function readBundle(outputDirectory: string, platform: BundleSummary['platform']
   return { platform, byteCount: statSync(bundlePath).size, sourcePaths: sourceMap.sources };
 }
 
-/** Exports the production entry for both platforms into a temporary directory. */
+/**
+ * Exports the production entry for both platforms. As in a store build, the debug information goes
+ * to a source map instead of the bytecode.
+ */
 export function exportBundles({ isBytecode }: { isBytecode: boolean }): BundleSummary[] {
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'tukki-export-'));
+  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'tukki-export-'));
+  const outputDirectory = path.join(temporaryDirectory, 'dist');
+  const googleServicesPath = path.join(temporaryDirectory, 'google-services.json');
+  writeFileSync(googleServicesPath, '{}');
+
   const options = ['--source-maps', '--output-dir', outputDirectory];
   if (!isBytecode) options.push('--no-bytecode');
   try {
     execFileSync('npx', ['expo', 'export', ...options], {
       cwd: ROOT_DIRECTORY,
-      env: { ...process.env, ...EXAMPLE_VARIABLES, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: {
+        ...process.env,
+        ...EXAMPLE_VARIABLES,
+        GOOGLE_SERVICES_FILE: googleServicesPath,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+      },
       stdio: ['ignore', 'ignore', 'inherit'],
     });
     return PLATFORMS.map((platform) => readBundle(outputDirectory, platform));
   } finally {
-    rmSync(outputDirectory, { recursive: true });
+    rmSync(temporaryDirectory, { recursive: true });
   }
 }
