@@ -1,4 +1,4 @@
-import { findMinimum, normalizeSearchText } from '@tukki/transit';
+import { findMinimum, getElement, getOrCreate, normalizeSearchText } from '@tukki/transit';
 import { isUtf8 } from 'node:buffer';
 import Papa from 'papaparse';
 import type { z } from 'zod';
@@ -34,6 +34,10 @@ interface Header {
   keys: string[];
 }
 
+function isBlank(cell: string): boolean {
+  return cell.trim() === '';
+}
+
 /** Makes `Name FR`, `name-fr` and `name_fr` equal. */
 export function getColumnKey(columnName: string): string {
   return normalizeSearchText(columnName).replaceAll(' ', '');
@@ -66,17 +70,45 @@ function listHeaderFaults(header: Header, schema: z.ZodObject): string[] {
   });
 }
 
-function reportIssues(
+/** Returns a function that gives a row's values, or reports its errors and gives undefined. */
+function createRowParser(
+  header: Header,
+  schema: z.ZodObject,
   errors: ErrorCollector,
-  location: RowLocation,
-  texts: Record<string, string | undefined>,
-  issues: z.ZodError['issues'],
-): void {
-  for (const { path, message } of issues) {
-    const [column, itemIndex] = path;
-    const reason = typeof itemIndex === 'number' ? `item ${itemIndex + 1} ${message}` : message;
-    errors.addCellError(location, String(column), texts[String(column)] ?? '', reason);
-  }
+): (cells: string[], location: RowLocation) => object | undefined {
+  const columns = Object.entries(schema.shape)
+    .map(([name, field]) => ({
+      name,
+      field,
+      index: header.keys.indexOf(getColumnKey(name)),
+      // Timetables repeat few distinct ids and times over many rows.
+      resultsByText: new Map<string, z.ZodSafeParseResult<unknown>>(),
+    }))
+    .filter(({ index }) => index >= 0);
+
+  return (cells, location) => {
+    if (!cells.slice(header.cells.length).every(isBlank)) {
+      errors.addRowError(
+        location,
+        `has ${cells.length} cells but the header has ${header.cells.length}. ` +
+          `Put quotes around a value that contains ${JSON.stringify(header.delimiter)}.`,
+      );
+      return undefined;
+    }
+    const row: Record<string, unknown> = { location, cells };
+    let isValid = true;
+    for (const { name, field, index, resultsByText } of columns) {
+      const text = cells[index]?.trim() ?? '';
+      const result = getOrCreate(resultsByText, text, () => field.safeParse(text));
+      row[name] = result.data;
+      isValid &&= result.success;
+      for (const { path, message } of result.error?.issues ?? []) {
+        const reason = typeof path[0] === 'number' ? `item ${path[0] + 1} ${message}` : message;
+        errors.addCellError(location, name, text, reason);
+      }
+    }
+    return isValid ? row : undefined;
+  };
 }
 
 /** Parses a table whose columns are the keys of `schema`. Every import reads through it. */
@@ -99,47 +131,25 @@ export function parseCsv<TSchema extends z.ZodObject>(
   if (!header) errors.throwWith(`${fileName}: the file is empty; expected ${columns.join(', ')}`);
   const headerFaults = listHeaderFaults(header, schema);
   if (headerFaults.length > 0) errors.throwWith(`${fileName}: ${headerFaults.join('; ')}`);
-  const cellIndexes = columns
-    .map((column) => ({ column, index: header.keys.indexOf(getColumnKey(column)) }))
-    .filter(({ index }) => index >= 0);
 
-  const table: CsvTable<z.output<TSchema>> = {
-    delimiter: header.delimiter,
-    headerCells: header.cells,
-    rows: [],
-    invalidRowIds: [],
-  };
-  const parseRow = (cells: string[], location: RowLocation): void => {
-    const texts: Record<string, string> = {};
-    for (const { column, index } of cellIndexes) texts[column] = cells[index]?.trim() ?? '';
-    const result = schema.safeParse(texts);
-    if (cells.slice(header.cells.length).some((cell) => cell.trim() !== '')) {
-      errors.addRowError(
-        location,
-        `has ${cells.length} cells but the header has ${header.cells.length}. ` +
-          `Put quotes around a value that contains ${JSON.stringify(header.delimiter)}.`,
-      );
-    } else if (result.success) {
-      table.rows.push(Object.assign(result.data, { location, cells }));
-      return;
-    } else {
-      reportIssues(errors, location, texts, result.error.issues);
-    }
-    table.invalidRowIds.push(Object.values(texts)[0] ?? '');
-  };
-
+  const parseRow = createRowParser(header, schema, errors);
+  const idIndex = header.keys.indexOf(getColumnKey(getElement(columns, 0)));
+  const rows: CsvRow<z.output<TSchema>>[] = [];
+  const invalidRowIds: string[] = [];
   let rowNumber = 0;
   Papa.parse<string[]>(text, {
     delimiter: header.delimiter,
     step: ({ data: cells, errors: [quoteError] }) => {
-      rowNumber++;
-      if (rowNumber <= header.rowNumber || cells.every((cell) => cell.trim() === '')) return;
-      if (quoteError) errors.addRowError({ fileName, rowNumber }, quoteError.message);
-      else parseRow(cells, { fileName, rowNumber });
+      const location = { fileName, rowNumber: ++rowNumber };
+      if (rowNumber <= header.rowNumber || cells.every(isBlank)) return;
+      if (quoteError) return errors.addRowError(location, quoteError.message);
+      const row = parseRow(cells, location);
+      if (row) rows.push(row as CsvRow<z.output<TSchema>>);
+      else invalidRowIds.push(cells[idIndex]?.trim() ?? '');
       if (rowNumber % PROGRESS_INTERVAL_ROWS === 0) {
         context.reportProgress(`${fileName}: read ${rowNumber} rows`);
       }
     },
   });
-  return table;
+  return { delimiter: header.delimiter, headerCells: header.cells, rows, invalidRowIds };
 }

@@ -7,7 +7,7 @@ import { BYTES_PER_MEGABYTE, checkFileSize, readInputFile } from '../csv/inputFi
 import { ImportError } from '../importErrors';
 
 /** For the files that the import reads, together and uncompressed. */
-const MAX_FEED_BYTES = 100 * BYTES_PER_MEGABYTE;
+const MAX_FEED_BYTES = 50 * BYTES_PER_MEGABYTE;
 const MAX_ZIP_ENTRY_COUNT = 1000;
 
 type BytesByFileName = Map<string, Uint8Array>;

@@ -48,9 +48,9 @@ function getListedTimes(stopTimes: StopTime[], errors: ErrorCollector): (number 
 function interpolateTimes(times: (number | undefined)[], stops: Coordinates[]): number[] {
   const measureMeters = (fromIndex: number, toIndex: number): number =>
     stops
-      .slice(fromIndex, toIndex)
+      .slice(fromIndex, toIndex + 1)
       .reduce(
-        (sum, stop, step) => sum + getDistanceMeters(stop, getElement(stops, fromIndex + step + 1)),
+        (sum, stop, index, path) => sum + getDistanceMeters(path[index - 1] ?? stop, stop),
         0,
       );
 
@@ -87,7 +87,7 @@ function checkDepartureCount(trips: GtfsTrip[], errors: ErrorCollector): void {
   errors.add(`The feed has ${departureCount} departures, over the limit of ${MAX_DEPARTURE_COUNT}`);
 }
 
-/** Returns the trips that have at least two stop times. `stopsById` holds each of their stops. */
+/** Returns the trips that have at least two stop times. */
 export function getTrips(
   feed: GtfsFeed,
   stopsById: Map<string, Coordinates>,
