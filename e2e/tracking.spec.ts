@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { formatDateTime } from '@tukki/transit';
 
 import { expect, test } from './harness/fixtures';
+import type { TestApp } from './harness/testApp';
 import type { TestServer } from './harness/testServer';
 import { getButton, openTrackSetup, reportApproach, returnHome, trackLine } from './steps/tracking';
 
@@ -12,6 +13,11 @@ function getAlertTitles(page: Page) {
   return page.evaluate(() =>
     tukkiDev.services.notifications.store.getState().history.map(({ title }) => title),
   );
+}
+
+/** Moves the server's clock to its next live activity update. */
+function advanceClock(app: TestApp, server: TestServer) {
+  return app.setTime(formatDateTime(server.getNowMs() + UPDATE_INTERVAL_MS).slice(11, 19));
 }
 
 /** Returns the `aps` of each push that the server has sent to `token`. */
@@ -32,7 +38,7 @@ test.describe('acceptance check 8: Live tracking', () => {
     await reportApproach(server, 1490);
     await expect(page.getByRole('button', { name: /^L2 arrives in 5 min/ })).toBeVisible();
     await reportApproach(server, 1190);
-    await app.setTime(formatDateTime(server.getNowMs() + UPDATE_INTERVAL_MS).slice(11, 19));
+    await advanceClock(app, server);
 
     await page.getByRole('button', { name: 'Lock screen' }).click();
     await expect(getButton(page, 'L2, 4, min, Live')).toBeVisible();
@@ -134,4 +140,28 @@ test('a fourth tracking lists the three, and Stop makes room for it', async ({ a
 
   await expect(page.getByRole('heading', { name: 'To Saly Ouest' })).toBeVisible();
   await expect(page.getByText(SERVER_OWNED_TEXT)).toBeVisible();
+});
+
+test.describe('with the fleet simulator', () => {
+  test.use({ hasSimulator: true });
+
+  test('tracking a simulated bus ends in an alert that opens Track', async ({
+    app,
+    page,
+    server,
+  }) => {
+    await app.open({ time: '10:00' });
+    await trackLine(page, app, 'L2');
+    await expect(page.getByText(SERVER_OWNED_TEXT)).toBeVisible();
+    await returnHome(page, app);
+    const alert = page.getByRole('button', { name: /^L2 arrives in/ });
+
+    await expect(async () => {
+      await advanceClock(app, server);
+      await expect(alert).toBeVisible({ timeout: 3000 });
+    }).toPass({ timeout: 120_000 });
+    await alert.click();
+
+    await expect(page.getByText('Alert sent')).toBeVisible();
+  });
 });

@@ -20,7 +20,7 @@ import { Button } from '@/components/ui/Button';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/theme';
-import { getNextShuttleParams } from '@/hooks/tracking/trackOptions';
+import { getNextShuttleParams } from '@/hooks/tracking/trackSetupParams';
 import { useTrackingView } from '@/hooks/tracking/useTrackingView';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BoardingCard } from '@/components/tracking/BoardingCard';
 import { DirectionPicker } from '@/components/tracking/DirectionPicker';
+import { LaterShuttleBanner } from '@/components/tracking/LaterShuttleBanner';
 import { LeadTimePicker } from '@/components/tracking/LeadTimePicker';
 import { TrackingLimitSheet } from '@/components/tracking/TrackingLimitSheet';
 import { UntrackableBanner } from '@/components/tracking/UntrackableBanner';
@@ -35,7 +36,7 @@ function TrackSetup({ timetable, header, route, navigation }: TrackSetupProps): 
   });
   if (!selection) return <RemovedScreen subject={params.stopId ? 'stop' : 'line'} />;
 
-  const { stopOption, nowMs } = selection;
+  const { stopOption, reachableAlternative, nowMs } = selection;
   const { call, status, departure } = stopOption;
   const stop = getStop(timetable, getCallStopId(call));
   const shuttleKey = isShuttleChosen(params) ? 'chosenShuttle' : 'nextShuttle';
@@ -61,7 +62,7 @@ function TrackSetup({ timetable, header, route, navigation }: TrackSetupProps): 
     <Screen header={header} action={action}>
       <StaleFeedBanner />
       <SectionTitle title={t('tracking.setup.direction')} />
-      <DirectionPicker selection={selection} />
+      <DirectionPicker selection={selection} hasTimes={params.lineId === undefined} />
       <SectionTitle title={t('tracking.yourStop')} />
       <BoardingCard
         timetable={timetable}
@@ -69,6 +70,7 @@ function TrackSetup({ timetable, header, route, navigation }: TrackSetupProps): 
         stop={stop}
         shuttleTitle={t(`tracking.setup.${shuttleKey}`)}
       />
+      {reachableAlternative && <LaterShuttleBanner departure={reachableAlternative} />}
       {status === 'trackable' ? (
         <>
           <LeadTimePicker stop={stop} />

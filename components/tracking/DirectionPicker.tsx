@@ -5,16 +5,23 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import type { TrackSelection } from '@/hooks/tracking/useTrackSelection';
 import { useFormatter } from '@/hooks/useFormatter';
+import { joinSpoken } from '@/locales/text';
 
 import { LineBadge } from '../transit/LineBadge';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { RadioCard } from '../ui/RadioCard';
 
-export function DirectionPicker({ selection }: { selection: TrackSelection }): ReactElement {
+interface DirectionPickerProps {
+  selection: TrackSelection;
+  /** Adds each direction's next departure, which helps to choose among the lines of one stop. */
+  hasTimes: boolean;
+}
+
+export function DirectionPicker({ selection, hasTimes }: DirectionPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { formatHeadsign, formatSpokenDirection } = useFormatter();
-  const { directionOptions, directionOption, stopOption, selectDirection } = selection;
+  const { formatHeadsign, formatSpokenDirection, formatDayTime } = useFormatter();
+  const { directionOptions, directionOption, stopOption, nowMs, selectDirection } = selection;
 
   if (directionOptions.length === 1) {
     const { call } = stopOption;
@@ -31,16 +38,20 @@ export function DirectionPicker({ selection }: { selection: TrackSelection }): R
   }
   return (
     <View role="radiogroup" aria-label={t('tracking.setup.direction')} style={styles.list}>
-      {directionOptions.map(({ direction, defaultOption: { call } }) => (
-        <RadioCard
-          key={direction.id}
-          leading={<LineBadge line={call.line} />}
-          title={formatHeadsign(direction)}
-          spokenLabel={formatSpokenDirection(call)}
-          isSelected={direction === directionOption.direction}
-          onPress={() => selectDirection(direction.id)}
-        />
-      ))}
+      {directionOptions.map(({ direction, defaultOption: { call, departure } }) => {
+        const time = hasTimes && departure ? formatDayTime(departure.timeMs, nowMs) : null;
+        return (
+          <RadioCard
+            key={direction.id}
+            leading={<LineBadge line={call.line} />}
+            title={formatHeadsign(direction)}
+            subtitle={time}
+            spokenLabel={joinSpoken(formatSpokenDirection(call), time)}
+            isSelected={direction === directionOption.direction}
+            onPress={() => selectDirection(direction.id)}
+          />
+        );
+      })}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getNextShuttleParams } from '@/hooks/tracking/trackOptions';
+import { getNextShuttleParams } from '@/hooks/tracking/trackSetupParams';
 import type { TrackingRecord } from '@/stores/tracking/trackingStore';
 
 import { EmptyState } from '../ui/EmptyState';

@@ -49,20 +49,18 @@ export function TrackHero({ tracking, view }: TrackHeroProps): ReactElement {
     <View accessible role="group" aria-label={spokenText}>
       <AppText colour="onHeroSecondary">{t(`tracking.hero.${captionKey}`, { stopName })}</AppText>
       <View style={styles.row}>
-        {label && captionKey !== 'atStop' ? (
+        {label?.unit ? (
           <View style={styles.countdown}>
             <AppText variant="heroCountdown" colour="onHero">
               {label.value}
             </AppText>
-            {label.unit !== null && (
-              <AppText variant="title" colour="onHero">
-                {label.unit}
-              </AppText>
-            )}
+            <AppText variant="title" colour="onHero">
+              {label.unit}
+            </AppText>
           </View>
         ) : (
-          <AppText variant="display" colour="onHero" style={styles.statusWord}>
-            {statusWord}
+          <AppText variant="display" colour="onHero" style={styles.status}>
+            {captionKey === 'arrivesAt' ? label?.clockTime : statusWord}
           </AppText>
         )}
         {label && (
@@ -85,6 +83,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
   },
   countdown: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
-  statusWord: { paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
+  status: { paddingTop: SPACING.sm, paddingBottom: SPACING.sm },
   source: { maxWidth: '100%', paddingBottom: SPACING.lg },
 });

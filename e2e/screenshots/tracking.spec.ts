@@ -1,4 +1,5 @@
 import { expect, test } from '../harness/fixtures';
+import { pressButton, searchNetwork } from '../steps/controls';
 import {
   getButton,
   openTrackSetup,
@@ -89,4 +90,28 @@ test('tracking without service, server or notifications', async ({ app, page, ca
   await refreshUntilVisible(page, app, t('tracking.notificationsOff.message'));
   await expect(page.getByText(t('tracking.local.message'))).toBeHidden();
   await capture('track-notifications-off');
+});
+
+test('the set-up from a stop, and for a shuttle that is too soon or gone', async ({
+  app,
+  page,
+  capture,
+}) => {
+  const { t } = app;
+  await app.open({ time: '10:27' });
+  await searchNetwork(page, app, 'Village');
+  await pressButton(page, /^Village (Main Gate|Entrée principale)/);
+  await getButton(page, t('lines.alertMe')).click();
+  await expect(page.getByRole('radio').first()).toBeVisible();
+  await capture('track-setup-from-stop');
+
+  await app.restart();
+  await openTrackSetup(page, app, 'L5');
+  await app.setTime('10:27');
+  await capture('track-setup-too-soon');
+
+  await getButton(page, t('tracking.setup.takeLater', { time: '11:30' })).click();
+  await app.setTime('11:35');
+  await expect(page.getByText(t('tracking.setup.departed'))).toBeVisible();
+  await capture('track-setup-departed');
 });

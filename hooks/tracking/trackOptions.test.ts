@@ -10,10 +10,11 @@ import {
 
 import {
   createTarget,
+  findReachableAlternative,
   getDirectionOptions,
   type StopOption,
-  type TrackSetupParams,
 } from './trackOptions';
+import type { TrackSetupParams } from './trackSetupParams';
 
 const timetable = createTestTimetable([
   { services: [{}, { date: TOMORROW }] },
@@ -124,4 +125,20 @@ describe('createTarget', () => {
       plannedDepartureAt: null,
     });
   });
+});
+
+it.each([
+  ['a walk of 4 min', 260, '10:30'],
+  ['a rider at the stop', 20, undefined],
+  ['a rider too far to walk', 9000, undefined],
+])('with 30 s to go, the alternative for %s', (_name, northMeters, expected) => {
+  const position = getPoint(3000, northMeters);
+  const context = { ...createContext(timetable, '10:09:30'), timetable, params: TRIP, position };
+
+  const departure = findReachableAlternative(
+    getDirectionOptions(context)[0]!.defaultOption,
+    context,
+  );
+
+  expect(departure ? formatClockTime(departure.timeMs) : undefined).toBe(expected);
 });

@@ -10,23 +10,28 @@ import {
   getCallStopId,
   getDepartures,
   getDirectionCalls,
+  getStop,
   getTripDeparture,
   getTripList,
+  getWalk,
+  MS_PER_MINUTE,
   type Coordinates,
   type Departure,
   type Direction,
   type StopCall,
   type Timetable,
-  type Tracking,
   type TrackingContext,
+  type Walk,
 } from '@tukki/transit';
 
-import type { RootStackParamList } from '@/models/navigation';
 import type { TrackingTarget } from '@/stores/tracking/actions';
 
-export type TrackSetupParams = RootStackParamList['TrackSetup'];
+import type { TrackSetupParams } from './trackSetupParams';
 
-export interface OptionContext extends TrackingContext {
+/** Closer than this, the rider is at the stop as far as a phone's position can tell. */
+const AT_STOP_DISTANCE_METERS = 40;
+
+interface OptionContext extends TrackingContext {
   timetable: Timetable;
   params: TrackSetupParams;
   position: Coordinates | null;
@@ -48,6 +53,10 @@ export interface DirectionOption {
 /** Returns true when the rider came with one bus or trip, as opposed to the next of a line. */
 export function isShuttleChosen({ vehicleId, plannedDepartureAt }: TrackSetupParams): boolean {
   return vehicleId !== undefined || plannedDepartureAt !== undefined;
+}
+
+export function isAtStop({ distanceMeters }: Walk): boolean {
+  return distanceMeters < AT_STOP_DISTANCE_METERS;
 }
 
 function isRequestedCall(call: StopCall, { directionId, stopIndex }: TrackSetupParams): boolean {
@@ -133,8 +142,16 @@ export function createTarget(departure: Departure, params: TrackSetupParams): Tr
   };
 }
 
-/** Returns the parameters that offer the next shuttle at the stop of `tracking`. */
-export function getNextShuttleParams(tracking: Tracking): TrackSetupParams {
-  const { lineId, directionId, stopId, stopIndex } = tracking;
-  return { lineId, directionId, stopId, stopIndex };
+/** Returns a later departure when the rider cannot walk to the stop in time for that of `option`. */
+export function findReachableAlternative(
+  { call, status, departure }: StopOption,
+  { timetable, position, nowMs, live }: OptionContext,
+): Departure | null {
+  if (status !== 'trackable' || !position) return null;
+  const walk = getWalk(position, getStop(timetable, getCallStopId(call)));
+  if (walk.walkingMinutes === null || isAtStop(walk)) return null;
+  const fromMs = nowMs + walk.walkingMinutes * MS_PER_MINUTE;
+  if (departure.timeMs >= fromMs) return null;
+  const [alternative] = getDepartures(timetable, call, { nowMs, live, fromMs, limit: 1 });
+  return alternative && canTrackDeparture(alternative, nowMs) ? alternative : null;
 }

@@ -1,19 +1,22 @@
-import type { Timetable } from '@tukki/transit';
+import type { Departure, Timetable } from '@tukki/transit';
 import { useState } from 'react';
 
 import { useLiveState } from '../useLiveState';
 import { usePosition } from '../usePosition';
 import {
+  findReachableAlternative,
   getDirectionOptions,
   type DirectionOption,
   type StopOption,
-  type TrackSetupParams,
 } from './trackOptions';
+import type { TrackSetupParams } from './trackSetupParams';
 
 export interface TrackSelection {
   directionOptions: DirectionOption[];
   directionOption: DirectionOption;
   stopOption: StopOption;
+  /** The first departure that the rider can walk to, when the offered one is too soon. */
+  reachableAlternative: Departure | null;
   nowMs: number;
   selectDirection: (directionId: string) => void;
   selectStop: (stopIndex: number) => void;
@@ -30,7 +33,8 @@ export function useTrackSelection(
     directionId: params.directionId,
   });
 
-  const directionOptions = getDirectionOptions({ timetable, params, position, live, nowMs });
+  const context = { timetable, params, position, live, nowMs };
+  const directionOptions = getDirectionOptions(context);
   const directionOption =
     directionOptions.find(({ direction }) => direction.id === choice.directionId) ??
     directionOptions.find(({ defaultOption }) => defaultOption.status === 'trackable') ??
@@ -38,11 +42,13 @@ export function useTrackSelection(
   if (!directionOption) return null;
 
   const { direction, stopOptions, defaultOption } = directionOption;
+  const stopOption =
+    stopOptions.find(({ call }) => call.stopIndex === choice.stopIndex) ?? defaultOption;
   return {
     directionOptions,
     directionOption,
-    stopOption:
-      stopOptions.find(({ call }) => call.stopIndex === choice.stopIndex) ?? defaultOption,
+    stopOption,
+    reachableAlternative: findReachableAlternative(stopOption, context),
     nowMs,
     selectDirection(directionId) {
       if (directionId !== direction.id) setChoice({ directionId });

@@ -17,7 +17,8 @@ export const tracking = {
     leadTime: 'Alert me',
     leadOption: '{{minutes}} min before',
     longWalk: 'The stop is a {{duration}} walk away, so set off before the alert.',
-    privacy: 'Only the line and stop are sent, never your location.',
+    privacy: 'Your location stays on this phone.',
+    takeLater: 'Take the {{time}}',
     start: 'Start tracking',
     departed: 'This shuttle has already left this stop.',
     tooEarly: 'Tracking opens 7 hours before the shuttle. Come back closer to the time.',
@@ -59,7 +60,7 @@ export const tracking = {
   },
   ended: {
     title: 'Tracking has ended',
-    timeout: 'It ends 10 minutes after the alert. Have a good trip!',
+    timeout: 'Your alert was more than 10 minutes ago.',
     departed: 'Your shuttle has left the stop.',
     end_of_service: 'There are no more shuttles on this line today.',
     removed: 'Your shuttle is no longer in the timetable. Check the new times.',

@@ -19,7 +19,8 @@ export const tracking: typeof english = {
     leadTime: 'Me prévenir',
     leadOption: '{{minutes}}\u00a0min avant',
     longWalk: 'L’arrêt est à {{duration}} à pied\u00a0: partez avant l’alerte.',
-    privacy: 'Seuls la ligne et l’arrêt sont transmis, jamais votre position.',
+    privacy: 'Votre position reste sur ce téléphone.',
+    takeLater: 'Prendre celle de {{time}}',
     start: 'Lancer le suivi',
     departed: 'Cette navette a déjà quitté cet arrêt.',
     tooEarly: 'Le suivi s’ouvre 7\u00a0heures avant le passage. Revenez un peu plus tard.',
@@ -61,7 +62,7 @@ export const tracking: typeof english = {
   },
   ended: {
     title: 'Le suivi est terminé',
-    timeout: 'Il s’arrête 10\u00a0minutes après l’alerte. Bon trajet\u00a0!',
+    timeout: 'Votre alerte date de plus de 10\u00a0minutes.',
     departed: 'Votre navette a quitté l’arrêt.',
     end_of_service: 'Il n’y a plus de navette sur cette ligne aujourd’hui.',
     removed: 'Votre navette ne figure plus aux horaires. Consultez les nouveaux.',

@@ -3,9 +3,11 @@ import { Platform } from 'react-native';
 
 import { nativeNotifications } from './notifications';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications');
 
 const library = jest.mocked(Notifications);
+const handler = library.setNotificationHandler.mock.calls[0]![0]!;
 const ALERT_DATA = { kind: 'local_alert', trackingId: 't1' } as const;
 const ALERT = { id: 't1', title: 'Title', body: 'Body', data: ALERT_DATA };
 
@@ -102,13 +104,21 @@ it.each([
   ['an ongoing notification is silent', 'ongoing', true, [true, false, false]],
 ])('with the app in front, %s', async (_name, kind, isAccepted, expected) => {
   nativeNotifications.setReceivedListener(() => isAccepted);
-  const handler = library.setNotificationHandler.mock.calls[0]![0]!;
 
   const behavior = await handler.handleNotification(createNotification({ kind }));
 
   expect([behavior.shouldShowList, behavior.shouldShowBanner, behavior.shouldPlaySound]).toEqual(
     expected,
   );
+});
+
+it('displays an alert that arrives before the app has set its listener', async () => {
+  const unsubscribe = nativeNotifications.setReceivedListener(() => false);
+  unsubscribe();
+
+  const behavior = await handler.handleNotification(createNotification({ kind: 'alert' }));
+
+  expect(behavior.shouldShowBanner).toBe(true);
 });
 
 it('reports the tap that launched the app, and clears it', () => {

@@ -52,6 +52,23 @@ function getPushDevice(): Promise<PushDevice | null> {
   });
 }
 
+let receivedListener: ((data: NotificationData) => boolean) | null = null;
+
+// Without a handler the library drops what arrives in the foreground, such as during the launch.
+Notifications.setNotificationHandler({
+  async handleNotification(notification) {
+    const data = getNotificationData(notification);
+    const isDisplayed = data !== null && data.kind !== 'end' && (receivedListener?.(data) ?? true);
+    const isAudible = isDisplayed && !SILENT_KINDS.includes(data.kind);
+    return {
+      shouldShowList: isDisplayed,
+      shouldShowBanner: isAudible,
+      shouldPlaySound: isAudible,
+      shouldSetBadge: false,
+    };
+  },
+});
+
 export const nativeNotifications: NotificationService = {
   getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
 
@@ -100,20 +117,10 @@ export const nativeNotifications: NotificationService = {
   },
 
   setReceivedListener(listener) {
-    Notifications.setNotificationHandler({
-      async handleNotification(notification) {
-        const data = getNotificationData(notification);
-        const isDisplayed = data !== null && listener(data);
-        const isAudible = isDisplayed && !SILENT_KINDS.includes(data.kind);
-        return {
-          shouldShowList: isDisplayed,
-          shouldShowBanner: isAudible,
-          shouldPlaySound: isAudible,
-          shouldSetBadge: false,
-        };
-      },
-    });
-    return () => Notifications.setNotificationHandler(null);
+    receivedListener = listener;
+    return () => {
+      receivedListener = null;
+    };
   },
 
   addTappedListener(listener) {
