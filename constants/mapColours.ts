@@ -8,6 +8,8 @@ export interface MapColours {
   label: string;
   riderPosition: string;
   markerOutline: string;
+  /** Keeps a route visible when its line's colour is close to the land's. */
+  routeOutline: string;
   namePlate: string;
 }
 
@@ -23,6 +25,7 @@ export const MAP_COLOURS: Record<'light' | 'dark', MapColours> = {
     label: '#3D6B60',
     riderPosition: '#1F6FE5',
     markerOutline: '#FFFFFF',
+    routeOutline: '#FFFFFF',
     namePlate: '#FFFFFFE0',
   },
   dark: {
@@ -35,6 +38,7 @@ export const MAP_COLOURS: Record<'light' | 'dark', MapColours> = {
     label: '#9DB8B1',
     riderPosition: '#4D94FF',
     markerOutline: '#EAF3F0',
+    routeOutline: '#6F8C84',
     namePlate: '#0B1614E0',
   },
 };

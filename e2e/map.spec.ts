@@ -1,12 +1,5 @@
 import { expect, test } from './harness/fixtures';
-
-const L2_BUS = {
-  vehicleId: 'bus-1',
-  lineId: 'L2',
-  directionId: 'L2-out',
-  lat: 14.7421,
-  lon: -17.1865,
-};
+import { reportBus } from './steps/buses';
 
 test('acceptance check 3: Nearest stop', async ({ app, page }) => {
   await app.open();
@@ -43,22 +36,23 @@ test('dragging the map brings other stops into view', async ({ app, page }) => {
   await page.getByRole('tab', { name: 'Map' }).click();
   await page.getByRole('img', { name: 'You are here' }).waitFor();
 
-  await page.mouse.move(30, 200);
+  await page.mouse.move(10, 200);
   await page.mouse.down();
-  await page.mouse.move(280, 200, { steps: 5 });
+  await page.mouse.move(380, 200, { steps: 5 });
   await page.mouse.up();
 
-  await expect(page.getByRole('button', { name: 'Stop Abdoulaye Wade Stadium' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Stop Dakar Arena' })).toBeVisible();
 });
 
 test('a bus on the map leads to its tracking', async ({ app, page, server }) => {
   await app.open({ time: '10:02' });
+  await reportBus(server, 'L2-out', 600);
   await page.getByRole('tab', { name: 'Map' }).click();
   await page.getByRole('radio', { name: /^Line L2,/ }).click();
-  await server.postPositions([L2_BUS]);
-  await app.refresh();
 
-  await page.getByRole('button', { name: 'Live bus, Line L2 to Dakar Arena' }).click();
+  await page
+    .getByRole('button', { name: 'Live bus, Line L2 to Dakar Arena' })
+    .click({ timeout: 45_000 });
 
   await expect(page.getByRole('button', { name: 'Start tracking' })).toBeVisible();
 });

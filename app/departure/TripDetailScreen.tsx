@@ -12,17 +12,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChangeBanner } from '@/components/departure/ChangeBanner';
+import { LeaveBanner } from '@/components/departure/LeaveBanner';
 import { LegCard } from '@/components/departure/LegCard';
 import { TripSummary } from '@/components/departure/TripSummary';
 import { FeedGate } from '@/components/transit/FeedGate';
 import { NoticeStrip } from '@/components/transit/NoticeStrip';
 import { StaleFeedBanner } from '@/components/transit/StaleFeedBanner';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen } from '@/components/ui/Screen';
-import { useLeaveAdvice } from '@/hooks/departure/useLeaveAdvice';
 import { useLiveState } from '@/hooks/useLiveState';
 import { useTheme } from '@/hooks/useTheme';
 import type { RootScreenProps, RootStackParamList } from '@/models/navigation';
@@ -51,7 +50,6 @@ function TripDetail({ timetable, reference }: TripDetailProps): ReactElement {
   const { colours } = useTheme();
   // The trip may start from the nearest stop, so polling only its lines would hint at the position.
   const { live, nowMs } = useLiveState();
-  const getLeaveAdvice = useLeaveAdvice(timetable, nowMs);
   const journey = resolveJourney(timetable, reference, { nowMs, live });
   const backAction = { label: t('departure.trip.findAnother'), onPress: () => navigation.goBack() };
 
@@ -69,7 +67,6 @@ function TripDetail({ timetable, reference }: TripDetailProps): ReactElement {
 
   const firstLeg = getElement(journey.legs, 0);
   const secondLeg = journey.legs[1];
-  const advice = firstLeg.departure && getLeaveAdvice(firstLeg.departure);
   const nextDeparture = firstLeg.departure ?? secondLeg?.departure;
   const action = nextDeparture ? (
     <Button
@@ -89,7 +86,9 @@ function TripDetail({ timetable, reference }: TripDetailProps): ReactElement {
       action={action}
     >
       <StaleFeedBanner />
-      {advice ? <Banner tone="warning" icon="walk" message={advice} /> : null}
+      {firstLeg.departure && (
+        <LeaveBanner timetable={timetable} departure={firstLeg.departure} nowMs={nowMs} />
+      )}
       <NoticeStrip lineIds={journey.legs.map(({ call }) => call.line.id)} />
       <LegCard timetable={timetable} leg={firstLeg} nowMs={nowMs} />
       <ChangeBanner timetable={timetable} journey={journey} />

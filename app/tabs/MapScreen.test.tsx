@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { useDeviceState } from '@/dev/controls/deviceState';
 import {
+  createSingleTrip,
   createTestTimetable,
   getPoint,
   matchReports,
@@ -177,6 +178,22 @@ describe('sheet', () => {
     await openMap({ position: getPoint(0, 40_000) });
 
     expect(screen.getByLabelText('Stop S1, Nearest stop, 40 km')).toBeOnTheScreen();
+  });
+
+  it('puts the departures that the rider can reach on foot first', async () => {
+    phone.api.feed = createTestFeed(
+      ['10:02', '10:06', '10:08'].map((time, index) => ({
+        lineId: `L${index + 1}`,
+        services: [createSingleTrip(time)],
+      })),
+    );
+
+    await openMap();
+
+    expect(screen.getAllByText(/^Leave in|^Too soon/).map(({ props }) => props.children)).toEqual([
+      'Leave in 2 min',
+      'Leave in 4 min',
+    ]);
   });
 
   it('offers the settings when the permission is blocked', async () => {

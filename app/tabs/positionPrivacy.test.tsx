@@ -30,7 +30,8 @@ async function recordRequests(position) {
   await press('tab', 'Departure');
   await press('button', /^To,/);
   await press('button', /^Stop S3, Stop/);
-  return JSON.parse(JSON.stringify(phone.api.requests));
+  // The fake API numbers the token of each sign-in.
+  return JSON.parse(JSON.stringify(phone.api.requests).replace(/token-\d+/g, 'token'));
 }
 
 beforeEach(() => {

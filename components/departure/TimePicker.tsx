@@ -52,7 +52,7 @@ export function TimePicker({
         value={selection.hour}
         minValue={selection.minHour}
         getSpokenLabel={(hour) => t('formats.hours', { hours: hour })}
-        onChange={(hour) => selectParts({ hour })}
+        onChange={(hour) => selectParts({ hour, minute: 0 })}
       />
       <NumberGrid
         label={t('departure.time.minutes')}

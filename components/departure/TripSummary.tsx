@@ -36,7 +36,7 @@ export function TripSummary({ timetable, journey, nowMs }: TripSummaryProps): Re
       <AppText role="heading" variant="section" colour="onHero">
         {t('departure.trip.destination', { name: getName(getStop(timetable, stopId)) })}
       </AppText>
-      <AppText variant={departure ? 'display' : 'title'} maxScale={1} colour="onHero">
+      <AppText variant="display" maxScale={1} colour="onHero" style={styles.times}>
         {departure
           ? `${formatClockTime(departure.timeMs)} – ${arrivalTime}`
           : arrivalTime && t('departure.trip.arrival', { time: arrivalTime })}
@@ -56,4 +56,6 @@ export function TripSummary({ timetable, journey, nowMs }: TripSummaryProps): Re
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.xs },
+  // Both times fit one line on a screen 320 points wide.
+  times: { fontSize: 40, lineHeight: 48 },
 });

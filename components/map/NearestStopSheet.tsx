@@ -11,31 +11,35 @@ import { Divider } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { memoByValue } from '@/components/ui/memoByValue';
 import { SPACING } from '@/constants/theme';
+import { useLeaveAdvice } from '@/hooks/departure/useLeaveAdvice';
 import type { MapNetwork } from '@/hooks/map/useMapNetwork';
+import { getRemainingWalkMinutes } from '@/hooks/remainingWalk';
 import { useFormatter } from '@/hooks/useFormatter';
+import { joinSpoken } from '@/locales/text';
 import type { DepartureLabel } from '@/models/departureLabel';
 
 import { LocationBanner } from './LocationBanner';
 import { MapSheet } from './MapSheet';
 import { NearestStopHeader } from './NearestStopHeader';
 
-const COLLAPSED_DEPARTURE_COUNT = 2;
-
 interface DepartureRowProps extends Pick<StopCall, 'line' | 'direction'> {
   label: DepartureLabel;
+  advice: string | null;
 }
 
 const DepartureRow = memoByValue(function DepartureRow({
   line,
   direction,
   label,
+  advice,
 }: DepartureRowProps): ReactElement {
   const navigation = useNavigation();
   const { formatHeadsign } = useFormatter();
   return (
     <ListRow
       title={formatHeadsign(direction)}
-      spokenLabel={label.spokenText}
+      subtitle={advice}
+      spokenLabel={joinSpoken(label.spokenText, advice)}
       leading={<LineBadge line={line} />}
       trailing={<Countdown label={label} />}
       onPress={() =>
@@ -54,12 +58,14 @@ interface NearestStopSheetProps {
 
 /** The nearest stop and its departures, or the reason why it is unknown. */
 export function NearestStopSheet({
-  network: { walk, departures, nowMs },
+  network: { timetable, walk, departures, featuredDepartures, nowMs },
   line,
   onCollapsedHeightChange,
 }: NearestStopSheetProps): ReactElement {
   const { t } = useTranslation();
   const { getDepartureLabel } = useFormatter();
+  const getLeaveAdvice = useLeaveAdvice(timetable, nowMs);
+  const hasWalk = getRemainingWalkMinutes(walk) !== null;
 
   const renderContent = (isExpanded: boolean): ReactElement | ReactElement[] => {
     if (!walk) {
@@ -76,14 +82,14 @@ export function NearestStopSheet({
         </AppText>
       );
     }
-    const shownDepartures = departures.slice(0, isExpanded ? Infinity : COLLAPSED_DEPARTURE_COUNT);
-    return shownDepartures.map((departure, index) => (
+    return (isExpanded ? departures : featuredDepartures).map((departure, index) => (
       <Fragment key={`${departure.direction.id}:${departure.stopIndex}`}>
         {index > 0 && <Divider />}
         <DepartureRow
           line={departure.line}
           direction={departure.direction}
           label={getDepartureLabel(departure, nowMs)}
+          advice={hasWalk ? getLeaveAdvice(departure) : null}
         />
       </Fragment>
     ));
@@ -91,7 +97,7 @@ export function NearestStopSheet({
 
   return (
     <MapSheet
-      isExpandable={departures.length > COLLAPSED_DEPARTURE_COUNT}
+      isExpandable={departures.length > featuredDepartures.length}
       onCollapsedHeightChange={onCollapsedHeightChange}
       header={walk && <NearestStopHeader walk={walk} line={line} />}
     >

@@ -37,7 +37,7 @@ function getMetersPerPoint(viewport: MapBounds, width: number): number {
 
 /** The routes, and the markers in and around `viewport`. */
 export function NetworkLayers({
-  network: { timetable, lines, stops, buses, walk },
+  network: { timetable, lines, stops, buses, walk, featuredDepartures },
   position,
   viewport,
   onStopsPress,
@@ -47,19 +47,25 @@ export function NetworkLayers({
   const { formatWalk, getName } = useFormatter();
   const metersPerPoint = getMetersPerPoint(viewport, useWindowDimensions().width);
   const mountedArea = useMemo(() => scaleBounds(viewport, OVERSCAN_FACTOR), [viewport]);
-  const nearestStop = walk?.stop ?? null;
+  const nearestStop = walk?.walkingMinutes == null ? null : walk.stop;
   const clusters = useMemo(() => {
     const mountedStops = stops.filter(
       (stop) => stop !== nearestStop && isInBounds(stop, mountedArea),
     );
     return clusterStops(mountedStops, metersPerPoint, nearestStop);
   }, [stops, nearestStop, mountedArea, metersPerPoint]);
-  const isWalkable = walk !== null && walk.walkingMinutes !== null;
+  const isZoomedOut = lines.length > 1 && metersPerPoint > COMPACT_BUS_METERS_PER_POINT;
 
   return (
     <>
       {lines.map(({ id, colour, directions }) => (
-        <RouteLines key={id} timetable={timetable} colour={colour} directions={directions} />
+        <RouteLines
+          key={id}
+          timetable={timetable}
+          colour={colour}
+          directions={directions}
+          isRaised={featuredDepartures.some(({ line }) => line.id === id)}
+        />
       ))}
       {clusters.map((cluster) => (
         <StopMarker key={cluster.anchor.id} {...cluster} onPress={onStopsPress} />
@@ -70,19 +76,17 @@ export function NetworkLayers({
           <BusMarker
             key={bus.vehicleId}
             bus={bus}
-            isCompact={lines.length > 1 && metersPerPoint > COMPACT_BUS_METERS_PER_POINT}
-            onPress={onBusPress}
+            isCompact={isZoomedOut}
+            onPress={isZoomedOut ? undefined : onBusPress}
           />
         ))}
-      {position && (
-        <RiderPosition position={position} destination={isWalkable ? nearestStop : null} />
-      )}
-      {walk && (
+      {position && <RiderPosition position={position} destination={nearestStop} />}
+      {walk && nearestStop && (
         <HighlightedStopMarker
-          key={walk.stop.id}
-          stop={walk.stop}
-          spokenLabel={joinSpoken(t('map.nearestStop'), getName(walk.stop), formatWalk(walk))}
-          walkText={isWalkable ? formatWalk(walk) : undefined}
+          key={nearestStop.id}
+          stop={nearestStop}
+          spokenLabel={joinSpoken(t('map.nearestStop'), getName(nearestStop), formatWalk(walk))}
+          walkText={formatWalk(walk)}
           onPress={onStopsPress}
         />
       )}

@@ -115,6 +115,11 @@ export function NetworkMap({ timetable }: { timetable: Timetable }): ReactElemen
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   topControls: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, pointerEvents: 'box-none' },
-  sideControls: { position: 'absolute', right: SPACING.gutter, gap: SPACING.md },
+  sideControls: {
+    position: 'absolute',
+    right: SPACING.gutter,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+  },
   floating: { boxShadow: FLOATING_SHADOW },
 });

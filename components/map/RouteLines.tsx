@@ -1,6 +1,7 @@
 import { type Direction, getRouteGeometry, type Timetable } from '@tukki/transit';
-import { memo, type ReactNode } from 'react';
+import { Fragment, memo, type ReactNode } from 'react';
 
+import { useMapColours } from '@/hooks/map/useMapColours';
 import { useServices } from '@/hooks/useServices';
 
 import { MAP_LAYERS } from './layers';
@@ -9,21 +10,31 @@ interface RouteLinesProps {
   timetable: Timetable;
   colour: string;
   directions: readonly Direction[];
+  /** Draws the line over the others on the roads that they share. */
+  isRaised?: boolean;
 }
 
 export const RouteLines = memo(function RouteLines({
   timetable,
   colour,
   directions,
+  isRaised,
 }: RouteLinesProps): ReactNode {
   const { Polyline } = useServices().map;
-  return directions.map((direction) => (
-    <Polyline
-      key={direction.id}
-      points={getRouteGeometry(timetable, direction).points}
-      colour={colour}
-      width={4}
-      zIndex={MAP_LAYERS.route}
-    />
-  ));
+  const { routeOutline } = useMapColours();
+  const zIndex = isRaised ? MAP_LAYERS.raisedRoute : MAP_LAYERS.route;
+  return directions.map((direction) => {
+    const { points } = getRouteGeometry(timetable, direction);
+    return (
+      <Fragment key={direction.id}>
+        <Polyline
+          points={points}
+          colour={routeOutline}
+          width={7}
+          zIndex={MAP_LAYERS.routeOutline}
+        />
+        <Polyline points={points} colour={colour} width={5} zIndex={zIndex} />
+      </Fragment>
+    );
+  });
 });

@@ -1,12 +1,14 @@
 /** Stacking order of the map's polylines and markers. */
 export const MAP_LAYERS = {
-  route: 1,
-  walk: 2,
-  compactBus: 3,
-  stop: 4,
-  riderPosition: 5,
-  bus: 6,
-  highlightedStop: 7,
+  routeOutline: 1,
+  route: 2,
+  raisedRoute: 3,
+  walk: 4,
+  compactBus: 5,
+  stop: 6,
+  riderPosition: 7,
+  bus: 8,
+  highlightedStop: 9,
 } as const;
 
 /** Marker text grows less than other text, or markers would hide the map. */

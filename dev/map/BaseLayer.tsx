@@ -2,6 +2,8 @@ import { type ReactElement, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { ClipPath, Defs, G, Path, Pattern, Rect, Text } from 'react-native-svg';
 
+import { FONT_FAMILIES } from '@/constants/theme';
+
 import {
   FOREST_PATH,
   LAKE_PATH,
@@ -76,8 +78,8 @@ export function BaseLayer(): ReactElement {
               key={name}
               transform={`translate(${x} ${y}) scale(${metersPerPoint})`}
               fill={colours.label}
-              fontFamily="Figtree_600SemiBold"
-              fontSize={11}
+              fontFamily={FONT_FAMILIES.bold}
+              fontSize={10}
               letterSpacing={1}
               textAnchor="middle"
             >

@@ -38,8 +38,7 @@ export function SchematicPolyline({
   // The schematic has no real streets, so a route is given a road to run on.
   return (
     <>
-      {!isDotted &&
-        renderStroke(0, scene.colours.road, Math.max(ROAD_WIDTH_METERS, 1.6 * strokeWidth))}
+      {!isDotted && renderStroke(0, scene.colours.road, ROAD_WIDTH_METERS)}
       {renderStroke(zIndex, colour, strokeWidth)}
     </>
   );

@@ -32,7 +32,7 @@ export const LAND_PATH = parsePath(`
 export const URBAN_AREAS = [
   {
     name: 'Dakar',
-    labelPosition: { lat: 14.722, lon: -17.462 },
+    labelPosition: { lat: 14.785, lon: -17.48 },
     gridAngle: 28,
     path: parsePath(`
       14.79,-17.54 14.64,-17.5 14.64,-17.4 14.7,-17.31 14.69,-17.255 14.73,-17.25 14.745,-17.29
@@ -41,7 +41,7 @@ export const URBAN_AREAS = [
   },
   {
     name: 'Diamniadio',
-    labelPosition: { lat: 14.765, lon: -17.19 },
+    labelPosition: { lat: 14.775, lon: -17.19 },
     gridAngle: -9,
     path: parsePath(`
       14.756,-17.222 14.736,-17.232 14.712,-17.222 14.702,-17.2 14.706,-17.172 14.728,-17.162
@@ -50,13 +50,13 @@ export const URBAN_AREAS = [
   },
   {
     name: 'Diass',
-    labelPosition: { lat: 14.64, lon: -17.09 },
+    labelPosition: { lat: 14.635, lon: -17.115 },
     gridAngle: 4,
     path: parsePath('14.69,-17.082 14.635,-17.098 14.63,-17.07 14.655,-17.054 14.692,-17.056'),
   },
   {
     name: 'Saly',
-    labelPosition: { lat: 14.455, lon: -16.975 },
+    labelPosition: { lat: 14.42, lon: -17.075 },
     gridAngle: 32,
     path: parsePath('14.49,-17.1 14.38,-16.98 14.4,-16.935 14.45,-16.96 14.475,-17.01 14.5,-17.06'),
   },

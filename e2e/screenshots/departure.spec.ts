@@ -1,26 +1,25 @@
 import { test } from '../harness/fixtures';
+import { reportBus } from '../steps/buses';
+import { goBack, pressButton } from '../steps/controls';
 import { createTripSearch } from '../steps/tripSearch';
-
-const L2_BUS = { vehicleId: 'bus-1', lineId: 'L2', directionId: 'L2-out' };
 
 test('departure search', async ({ app, page, server, capture }) => {
   const { t } = app;
   const search = createTripSearch(page, app);
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
   await app.open({ time: '10:02' });
   await search.openTab();
   await search.openPicker('from');
   await capture('departure-picker');
   await page.getByRole('searchbox').fill('zzzz');
   await capture('departure-picker-empty');
-  await pressButton(t('common.close'));
+  await pressButton(page, t('common.close'));
 
-  await server.postPositions([{ ...L2_BUS, lat: 14.7421, lon: -17.1865 }]);
+  await reportBus(server, 'L2-out', 600);
   await search.chooseEndpoint('to', 'Dakar Arena');
   await capture('departure-results');
   await search.results.first().click();
   await capture('trip-direct');
-  await pressButton(t('common.back'));
+  await goBack(page, app);
 
   await page.getByRole('radio', { name: t('departure.modes.arrive_by') }).click();
   await capture('departure-time-picker');
@@ -28,7 +27,7 @@ test('departure search', async ({ app, page, server, capture }) => {
   await search.chooseEndpoint('to', 'Corniche');
   await capture('departure-arrive-by');
 
-  await pressButton(t('departure.newSearch'));
+  await pressButton(page, t('departure.newSearch'));
   await capture('departure-start');
 });
 

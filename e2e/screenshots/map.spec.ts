@@ -1,15 +1,25 @@
 import type { Page } from '@playwright/test';
 
-import { test } from '../harness/fixtures';
+import { expect, test } from '../harness/fixtures';
 import type { TestApp } from '../harness/testApp';
+import type { TestServer } from '../harness/testServer';
+import { reportBus } from '../steps/buses';
+import { pressButton } from '../steps/controls';
 
-const BUSES = [
-  { vehicleId: 'bus-1', lineId: 'L2', directionId: 'L2-out', lat: 14.73797, lon: -17.19537 },
-  { vehicleId: 'bus-2', lineId: 'L1', directionId: 'L1-out', lat: 14.73206, lon: -17.19461 },
-  { vehicleId: 'bus-3', lineId: 'L3', directionId: 'L3-in', lat: 14.7597, lon: -17.34206 },
-  { vehicleId: 'bus-4', lineId: 'L8', directionId: 'L8-out', lat: 14.72665, lon: -17.13863 },
-];
 const SAINT_LOUIS = { lat: 16.03, lon: -16.49 };
+
+/** The server caches positions briefly, so the app polls until it shows a bus. */
+async function showBuses(page: Page, app: TestApp, server: TestServer) {
+  await reportBus(server, 'L2-out', 1900);
+  await reportBus(server, 'L1-out', 330);
+  await reportBus(server, 'L4-out', 14_000);
+  await reportBus(server, 'L8-out', 9000);
+  await expect(async () => {
+    await app.refresh();
+    const name = app.t('map.bus', { direction: '' });
+    await expect(page.getByLabel(name).first()).toBeVisible({ timeout: 2000 });
+  }).toPass();
+}
 
 function openTab(page: Page, { t }: TestApp) {
   return page.getByRole('tab', { name: t('common.tabs.Map') }).click();
@@ -17,24 +27,21 @@ function openTab(page: Page, { t }: TestApp) {
 
 test('map with a position', async ({ app, page, server, capture }) => {
   const { t } = app;
-  const pressButton = (name: string) => page.getByRole('button', { name }).click();
   const filterLine = (name: string) => page.getByRole('radio', { name: `${name},` }).click();
-  await app.open({ time: '10:05' });
+  await app.open({ time: '10:02' });
   await openTab(page, app);
-  await server.postPositions(BUSES);
-  await app.refresh();
-  await page.getByText(t('transit.live'), { exact: true }).last().waitFor();
+  await showBuses(page, app, server);
   await capture('map');
 
-  await pressButton(t('map.showMore'));
+  await pressButton(page, t('map.showMore'));
   await capture('map-expanded');
-  await pressButton(t('map.showFewer'));
+  await pressButton(page, t('map.showFewer'));
 
-  await pressButton(t('map.list.open'));
+  await pressButton(page, t('map.list.open'));
   await capture('map-list-stops');
   await page.getByRole('radio', { name: t('map.list.buses') }).click();
   await capture('map-list-buses');
-  await pressButton(t('common.close'));
+  await pressButton(page, t('common.close'));
 
   await filterLine('L2');
   await capture('map-line');
@@ -45,8 +52,7 @@ test('map with a position', async ({ app, page, server, capture }) => {
 test('map without a usable position', async ({ app, page, server, capture }) => {
   await app.open({ device: { locationAccess: 'denied' } });
   await openTab(page, app);
-  await server.postPositions(BUSES);
-  await app.refresh();
+  await showBuses(page, app, server);
   await capture('map-location-denied');
 
   await app.setDevice({ locationAccess: 'blocked' });

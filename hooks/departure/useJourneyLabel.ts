@@ -27,7 +27,7 @@ export interface JourneyLabel {
   duration: string;
   /** The day unless it is today, and the stop when the search starts from a venue. */
   context: string;
-  /** The change, and when to leave. */
+  /** The change and when to leave, one a line. */
   summary: string;
   /** "Late", "Last shuttle". */
   warnings: string[];
@@ -66,7 +66,7 @@ export function useJourneyLabel(
       arrivalTime: formatClockTime(arrivalMs),
       duration,
       context: capitalize(joinDetails(day, origin)),
-      summary: joinDetails(change, advice) || t('departure.direct'),
+      summary: [change, advice].filter(Boolean).join('\n') || t('departure.direct'),
       warnings,
       source: departure.source,
       spokenText: joinSpoken(

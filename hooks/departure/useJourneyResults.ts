@@ -37,6 +37,5 @@ export function useJourneyResults(
   if (journeys.length === 0) {
     return { kind: 'no_match', alternative: findAlternativeJourney(timetable, query) };
   }
-  const { length } = findJourneys(timetable, { ...query, limit: query.limit + 1 });
-  return { kind: 'matches', journeys, hasMore: length > journeys.length };
+  return { kind: 'matches', journeys, hasMore: journeys.length === query.limit };
 }

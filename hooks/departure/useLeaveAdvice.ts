@@ -12,6 +12,7 @@ import {
 } from '@tukki/transit';
 import { useTranslation } from 'react-i18next';
 
+import { getRemainingWalkMinutes } from '@/hooks/remainingWalk';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePosition } from '@/hooks/usePosition';
 
@@ -30,16 +31,17 @@ export function useLeaveAdvice(
   return (departure) => {
     const { timeMs } = departure;
     const walk = position && getWalk(position, getStop(timetable, getCallStopId(departure)));
-    if (walk?.walkingMinutes == null) {
+    const walkingMinutes = getRemainingWalkMinutes(walk);
+    if (walkingMinutes === null) {
       const countdown = getCountdown(timeMs, nowMs);
       if (countdown.kind === 'clock') return null;
       return countdown.kind === 'now'
         ? t('departure.departsNow')
         : t('departure.departsIn', { duration: formatDuration(countdown.minutes) });
     }
-    const leaveMs = timeMs - walk.walkingMinutes * MS_PER_MINUTE;
+    const leaveMs = timeMs - walkingMinutes * MS_PER_MINUTE;
     return leaveMs - nowMs < MS_PER_HOUR
-      ? formatLeaveIn(getLeaveInMinutes(timeMs, walk.walkingMinutes, nowMs))
+      ? formatLeaveIn(getLeaveInMinutes(timeMs, walkingMinutes, nowMs))
       : t('departure.leaveAtTime', { time: formatClockTime(leaveMs) });
   };
 }

@@ -35,7 +35,11 @@ export function clusterStops(
     Math.abs(first.lon - second.lon) * xScale < x && Math.abs(first.lat - second.lat) * yScale < y;
 
   const groups: { anchor: Stop; stops: Stop[] }[] = [];
-  for (const stop of stops) {
+  // Riders look for venues, so a cluster stands at a venue's stop when it holds one.
+  const venueStopsFirst = [...stops].sort(
+    (first, second) => Number(first.venueId === null) - Number(second.venueId === null),
+  );
+  for (const stop of venueStopsFirst) {
     if (highlightedPosition && isWithin(stop, highlightedPosition, radius / 2, radius / 2))
       continue;
     const group = groups.find(({ anchor }) => isWithin(stop, anchor, radius, radius));

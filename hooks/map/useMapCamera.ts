@@ -6,6 +6,7 @@ import { fitBounds } from '@/services/mapBounds';
 
 import type { MapNetwork } from './useMapNetwork';
 
+const RIDER_MIN_SPAN_METERS = 1500;
 const CLUSTER_MIN_SPAN_METERS = 120;
 
 /** What the camera keeps in view: the rider or else the venues, the filtered line, or nothing. */
@@ -26,7 +27,9 @@ function getSubjectBounds(
   position: Coordinates | null,
 ): MapBounds {
   if (subject === 'line') return fitBounds(stops);
-  if (position && walk && walk.walkingMinutes !== null) return fitBounds([position, walk.stop]);
+  if (position && walk && walk.walkingMinutes !== null) {
+    return fitBounds([position, walk.stop], RIDER_MIN_SPAN_METERS);
+  }
   const venueStops = timetable.stops.filter(({ venueId }) => venueId !== null);
   return fitBounds(venueStops.length > 0 ? venueStops : timetable.stops);
 }

@@ -19,7 +19,7 @@ export const map = {
     enable: 'Enable location to find your nearest stop',
     locating: 'Finding your nearest stop…',
     allow: 'Enable location',
-    privacy: 'It never leaves your phone.',
+    privacy: 'Your position never leaves your phone.',
     blocked: 'Allow it for Tukki in your phone’s settings.',
     services_off: 'Location is switched off on your phone.',
     approximate: 'Turn on precise location for Tukki.',

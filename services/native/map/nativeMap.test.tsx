@@ -11,7 +11,7 @@ jest.mock('react-native-maps', () => {
   const { Component, createElement } = require('react');
   const { Animated } = require('react-native');
   const createMock = (testID) =>
-    class extends Component {
+    class MapComponent extends Component {
       animateToRegion = mockAnimateToRegion;
       render() {
         return createElement('View', { ...this.props, testID });
