@@ -4,26 +4,12 @@ import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { DEV_VARIABLES } from '../../server/dev/settings';
-import demo from '../network/demo.json';
 
 const SERVER_ARGUMENTS = ['--import', 'tsx', 'server/dev/main.ts'];
 
 const { values: options } = parseArgs({ options: { 'no-seed': { type: 'boolean' } } });
 const apiPort = process.env.PORT || DEV_VARIABLES.PORT;
 const expoPort = process.env.RCT_METRO_PORT || '8081';
-
-function printSummary(): void {
-  const { rider, secondRider, airportRider } = demo.logins;
-  const logins = options['no-seed']
-    ? 'none added; see "npm run dev:cli -- import-accreditations --help"'
-    : `${rider}, ${secondRider}, ${airportRider} (has an airport trip)`;
-  console.log(`
-  App          http://localhost:${expoPort} (or scan Expo's QR code with a phone)
-  API          http://localhost:${apiPort}
-  Test logins  ${logins}
-  Ctrl-C stops both.
-`);
-}
 
 if (!existsSync('server/node_modules/.package-lock.json')) {
   console.error('The server\'s packages are missing. Run "npm ci --prefix server" first.');
@@ -38,12 +24,14 @@ const preparation = spawnSync(
 );
 if (preparation.status !== 0) process.exit(1);
 
-printSummary();
+console.log(`App: http://localhost:${expoPort}, or scan the QR code below with a phone`);
+console.log(`API: http://localhost:${apiPort}\nCtrl-C stops both.\n`);
 concurrently(
   [
     { command: `node ${SERVER_ARGUMENTS.join(' ')} --no-seed` },
     {
-      command: `expo start dev --web --port ${expoPort}`,
+      // Metro serves the web build too. `--web` would open it, and crash where no browser can.
+      command: `expo start dev --port ${expoPort}`,
       env: { EXPO_PUBLIC_DEV_API_PORT: apiPort, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     },
   ],
