@@ -1,24 +1,26 @@
 import { describe, expect, it } from 'vitest';
 
-import questionSet from './testing/coastQuestionSet';
+import campusSet from './testing/campus/questionSet';
+import coastSet from './testing/coast/questionSet';
 import { askQuestion, judgeReply } from './testing/evaluation';
 
-const { network, cases } = questionSet;
-
-describe.each(cases)('%s: %s', (locale, question, expected, time) => {
-  it('gets the expected reply', () => {
+describe.each([
+  ['coast', coastSet],
+  ['campus', campusSet],
+])('the %s network', (_, { network, cases }) => {
+  it.for(cases)('%s: %s', ([locale, question, expected, time]) => {
     const reply = askQuestion(network, locale, question, time);
 
     expect(judgeReply(reply, expected), JSON.stringify(reply.answer)).toBe('right');
   });
 
   it('offers only choices that have a reply', () => {
-    const { choices = [] } = askQuestion(network, locale, question, time);
-
-    const unanswered = choices.filter(
-      (choice) => askQuestion(network, locale, choice, time).answer === null,
+    const unansweredChoices = cases.flatMap(([locale, question, , time]) =>
+      (askQuestion(network, locale, question, time).choices ?? []).filter(
+        (choice) => askQuestion(network, locale, choice, time).answer === null,
+      ),
     );
 
-    expect(unanswered).toEqual([]);
+    expect(unansweredChoices).toEqual([]);
   });
 });

@@ -1,4 +1,12 @@
-import { findMinimum, getElement, groupBy, type StopCall } from '@tukki/transit';
+import {
+  addDays,
+  findMinimum,
+  getElement,
+  getEventDate,
+  getTripList,
+  groupBy,
+  type StopCall,
+} from '@tukki/transit';
 
 import { createListLinks, createStopLink, formatList, type Answer } from './answer';
 import { getStopName, type AnswerContext } from './context';
@@ -10,10 +18,23 @@ function getLineNames(calls: readonly StopCall[]): string[] {
   return [...new Set(calls.map(({ line }) => line.shortName))];
 }
 
+/** True when the direction has a trip on the day of the query, or on any day if it names none. */
+function isRunning(
+  { schedule, nowMs }: AnswerContext,
+  { dayOffset }: Query,
+  { direction }: StopCall,
+): boolean {
+  const date = dayOffset === null ? null : addDays(getEventDate(nowMs), dayOffset);
+  return getTripList(schedule, direction.id).trips.some(
+    ({ serviceDate }) => serviceDate === (date ?? serviceDate),
+  );
+}
+
 /** Says which lines reach the destination, and where to get off each. */
 export function answerDestinationStops(context: AnswerContext, query: Query): Answer | null {
   const calls = findRideGroups(context, query)
     .flat()
+    .filter(({ call }) => isRunning(context, query, call))
     .map(({ call, alightStopIndex }) => ({ ...call, stopIndex: alightStopIndex }));
   if (calls.length === 0) return null;
   const callsByStopName = groupBy(calls, ({ direction, stopIndex }) =>
@@ -27,12 +48,12 @@ export function answerDestinationStops(context: AnswerContext, query: Query): An
 
 export function answerLinesAtStop(
   context: AnswerContext,
-  { line }: Query,
+  query: Query,
   origin: Location,
 ): Answer | null {
   const calls = origin.stopIds
     .flatMap((stopId) => context.schedule.callsByStopId.get(stopId) ?? [])
-    .filter((call) => call.line === (line ?? call.line) && getTripCount(context, call) > 0);
+    .filter((call) => call.line === (query.line ?? call.line) && isRunning(context, query, call));
   if (calls.length === 0) return null;
   return {
     text: context.messages.formatLinesAtStop(getLineNames(calls), origin.name),

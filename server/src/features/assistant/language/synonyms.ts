@@ -10,6 +10,9 @@ const SYNONYM_GROUPS = `airport aeroport, stadium stade, station gare, beach pla
 const NUMBER_WORDS = `zero, one un une, two deux, three trois, four quatre, five cinq, six, seven sept,
   eight huit, nine neuf, ten dix, eleven onze, twelve douze`;
 
+/** The first word of each pair adds nothing to the second. */
+const REDUNDANT_PAIRS = ['train station', 'railway station', 'swimming pool'];
+
 function parseGroups(text: string): string[][] {
   return text.split(',').map((group) => group.trim().split(' '));
 }
@@ -25,4 +28,8 @@ export function getSynonyms(word: string): string[] {
 export function convertNumberWord(word: string): string {
   const value = numberGroups.findIndex((group) => group.includes(word));
   return value === -1 ? word : String(value);
+}
+
+export function isRedundantBefore(word: string, nextWord: string | undefined): boolean {
+  return REDUNDANT_PAIRS.includes(`${word} ${nextWord}`);
 }

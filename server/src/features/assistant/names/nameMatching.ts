@@ -23,7 +23,9 @@ function isSequenceAt(span: readonly Reading[], name: readonly string[], offset:
 
 function isFunctionWord({ typedWord }: Reading): boolean {
   const meaning = getMeaning(typedWord);
-  return isConnector(typedWord) || isPreposition(meaning) || meaning === 'article';
+  return (
+    isConnector(typedWord) || isPreposition(meaning) || meaning === 'article' || meaning === 'stop'
+  );
 }
 
 function rankEntry(span: readonly Reading[], { names, words }: NameEntry<unknown>): number {

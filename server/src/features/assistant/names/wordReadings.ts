@@ -1,6 +1,6 @@
 import type { NameIndex } from './nameIndex';
 import { findSimilarWords } from '../language/spelling';
-import { convertNumberWord, getSynonyms } from '../language/synonyms';
+import { convertNumberWord, getSynonyms, isRedundantBefore } from '../language/synonyms';
 import { hasDigit, type Token } from '../language/tokens';
 import { getMeaning, isVocabularyWord, VOCABULARY_LEXICON } from '../language/vocabulary';
 
@@ -70,5 +70,10 @@ function chooseCorrection(candidates: string[]): string | undefined {
 }
 
 export function readTokens(tokens: readonly Token[], index: NameIndex): Reading[] {
-  return tokens.flatMap((token) => readToken(token, index));
+  return tokens
+    .filter(
+      ({ word }, tokenIndex) =>
+        index.words.has(word) || !isRedundantBefore(word, tokens[tokenIndex + 1]?.word),
+    )
+    .flatMap((token) => readToken(token, index));
 }

@@ -1,4 +1,11 @@
-import { findMarker, getTermMeaning, type Term, type TermOfKind } from './terms';
+import {
+  findMarker,
+  getTermMeaning,
+  hasMeaning,
+  isKeyword,
+  type Term,
+  type TermOfKind,
+} from './terms';
 import type { Meaning } from '../language/vocabulary';
 
 export type Role = 'origin' | 'destination';
@@ -51,6 +58,15 @@ function isCompoundName(terms: readonly Term[], first: Endpoint, second: Endpoin
   return nextTerm === second.marker && getTermMeaning(nextTerm) === 'of' && !first.term.isComplete;
 }
 
+function getSingleRole(
+  terms: readonly Term[],
+  { marker, prepositionRole, verbRole }: Endpoint,
+): Role {
+  // In "l'arrêt le plus proche du stade", "du" does not mean "from".
+  if (hasMeaning(terms, 'alight') && isKeyword(marker, 'of')) return 'destination';
+  return prepositionRole ?? verbRole ?? 'origin';
+}
+
 function isFirstTheOrigin(first: Endpoint, second: Endpoint): boolean {
   for (const key of ['prepositionRole', 'verbRole'] as const) {
     if (first[key] === second[key]) continue;
@@ -80,7 +96,7 @@ export function findEndpoints(terms: readonly Term[]): Endpoints | null {
 
   const [first, second, third] = endpoints;
   if (!first) return {};
-  if (!second) return { [first.prepositionRole ?? first.verbRole ?? 'origin']: first.term };
+  if (!second) return { [getSingleRole(terms, first)]: first.term };
   const hasSameRole = first.prepositionRole && first.prepositionRole === second.prepositionRole;
   if (third || hasSameRole || isCompoundName(terms, first, second)) return null;
   return isFirstTheOrigin(first, second)

@@ -1,6 +1,7 @@
 import type { Endpoints } from './endpoints';
 import type { Intent } from './query';
-import { hasMeaning, isKeyword, type Term } from './terms';
+import { hasKind, hasMeaning, isKeyword, type Term } from './terms';
+import type { Meaning } from '../language/vocabulary';
 
 /** When a question has keywords of several intents, the first of these wins. */
 const KEYWORD_INTENTS = [
@@ -13,96 +14,101 @@ const KEYWORD_INTENTS = [
   'route',
   'timetable',
 ] as const;
+const DAY_MEANINGS: Meaning[] = [
+  'now',
+  'today',
+  'tomorrow',
+  'weekday',
+  'morning',
+  'afternoon',
+  'evening',
+  'night',
+  'tonight',
+];
+const TELEGRAPHIC_MEANINGS: Meaning[] = [
+  ...DAY_MEANINGS,
+  'article',
+  'stop',
+  'from',
+  'of',
+  'at',
+  'after',
+  'around',
+  'aside',
+];
+/** Also finds the noun inside a phrase such as "which bus". */
+const TRANSPORT_NOUN = /\b(bus|shuttle|departure|line|navette|ligne)/;
 
-const GRAMMAR_MEANINGS = ['article', 'from', 'of', 'to', 'at', 'for', 'until'] as const;
-
-/** True when the question is about shuttles, unlike "when is the next match at the arena?". */
-function isAboutShuttles(terms: readonly Term[], { origin, destination }: Endpoints): boolean {
-  if (origin && destination) return true;
-  if (terms.some(({ kind }) => kind === 'line')) return true;
-  if (hasMeaning(terms, 'vehicle', 'vehicles', 'line', 'alight')) return true;
-  if (terms.some(({ text }) => /\b(bus|shuttle|departure|line|navette|ligne)/.test(text)))
-    return true;
-  if (hasMeaning(terms, 'motionVerb', 'arrivalVerb') && destination) return true;
-  return !hasMeaning(terms, 'event', 'where') && terms.every(({ kind }) => kind !== 'unknown');
-}
-
-/** True for a question without any verb or question word, such as "main gate 18h". */
-function isTelegraphic(terms: readonly Term[]): boolean {
-  return terms.every(
-    (term) =>
-      term.kind !== 'keyword' ||
-      isKeyword(term, ...GRAMMAR_MEANINGS, 'aside', 'after', 'now', 'today', 'tomorrow') ||
-      /^(please|pls|plz|stp|svp)$/.test(term.text),
+function mentionsTransport(terms: readonly Term[]): boolean {
+  return (
+    hasKind(terms, 'line') ||
+    hasMeaning(terms, 'vehicle', 'vehicles', 'line', 'alight') ||
+    terms.some(({ kind, text }) => kind === 'keyword' && TRANSPORT_NOUN.test(text))
   );
 }
 
-function findKeywordIntent(terms: readonly Term[]): Intent | undefined {
+/** False for "when is the next match at the arena?" and for "how are you?". */
+function isAboutShuttles(terms: readonly Term[], { origin, destination }: Endpoints): boolean {
+  if (mentionsTransport(terms) || (origin && destination)) return true;
+  if (destination && hasMeaning(terms, 'motionVerb', 'arrivalVerb')) return true;
+  if (hasKind(terms, 'unknown') || hasMeaning(terms, 'event')) return false;
+  return (
+    hasKind(terms, 'location') || hasMeaning(terms, 'timetable', 'frequency', 'next', 'nextSeveral')
+  );
+}
+
+function findKeywordIntent(allTerms: readonly Term[]): Intent | undefined {
+  // In "my race starts at 3pm" and "my first match", the word is about the event.
+  const isEventTime = hasMeaning(allTerms, 'event') && hasKind(allTerms, 'time');
+  const terms = allTerms.filter((term) => !(isEventTime && isKeyword(term, 'first', 'last')));
   if (hasMeaning(terms, 'first') && hasMeaning(terms, 'last')) return 'timetable';
   if (hasMeaning(terms, 'frequency') && hasMeaning(terms, 'duration', 'timetable'))
     return 'timetable';
-  if (hasMeaning(terms, 'nextSeveral')) return 'next';
+  if (hasMeaning(terms, 'nextSeveral') && !hasMeaning(terms, 'last')) return 'next';
   return KEYWORD_INTENTS.find((intent) => hasMeaning(terms, intent));
 }
 
+/** Returns the intent of a question that starts from "when". */
+function inferTimeIntent(terms: readonly Term[]): Intent | null {
+  const lastTerm = terms.findLast((term) => !isKeyword(term, ...DAY_MEANINGS, 'aside'));
+  const hasLocation = hasKind(terms, 'location');
+  if (!hasLocation && isKeyword(lastTerm, 'stop')) return 'last';
+  if (!hasLocation && hasMeaning(terms, 'operateVerb')) return 'timetable';
+  const hasSubject =
+    mentionsTransport(terms) ||
+    hasMeaning(terms, 'departureVerb', 'motionVerb', 'arrivalVerb', 'passVerb');
+  return hasSubject ? 'next' : null;
+}
+
 function inferIntent(terms: readonly Term[], { origin, destination }: Endpoints): Intent | null {
-  const hasLine = terms.some(({ kind }) => kind === 'line');
-  const hasLocation = Boolean(origin ?? destination);
-  const hasTime = terms.some(({ kind }) => kind === 'time') || hasMeaning(terms, 'now');
-  if (hasMeaning(terms, 'stopList')) return hasLocation ? 'route' : 'stopList';
+  const hasLine = hasKind(terms, 'line');
+  const routeIntent = origin || destination ? 'route' : 'stopList';
+  if (hasMeaning(terms, 'stopList')) return routeIntent;
   if (hasMeaning(terms, 'where')) {
-    const isAboutStops =
-      hasMeaning(terms, 'motionVerb', 'departureVerb') ||
-      terms.some(({ text }) => /stop|arret/.test(text));
-    if (!isAboutStops) return null;
-    return hasLocation ? 'route' : 'stopList';
-  }
-  if (hasLine && !hasLocation) {
-    const isAboutService = terms.some(({ text }) =>
-      /^(run|operat|circul|roul|fonctionn)/.test(text),
-    );
-    return hasTime || (hasMeaning(terms, 'when') && !isAboutService) ? 'next' : 'timetable';
+    return hasMeaning(terms, 'motionVerb', 'departureVerb', 'stop', 'passVerb')
+      ? routeIntent
+      : null;
   }
   if (origin && destination) return 'next';
-  if (destination) return hasTime || hasMeaning(terms, 'when') ? 'next' : 'route';
-  if (
-    hasLine &&
-    !hasTime &&
-    terms.some(({ text }) => /^(stop|arrete|passe?)$/.test(text)) &&
-    !hasMeaning(terms, 'when')
-  )
-    return 'route';
-  if (hasLine || hasMeaning(terms, 'vehicle', 'vehicles', 'departureVerb')) {
-    return hasLocation || hasTime || hasMeaning(terms, 'when') ? 'next' : null;
+  if (hasMeaning(terms, 'when')) return inferTimeIntent(terms);
+
+  const hasTime = hasKind(terms, 'time') || hasMeaning(terms, 'now');
+  if (destination) return hasTime ? 'next' : 'route';
+  if (!origin) {
+    if (hasTime && mentionsTransport(terms)) return 'next';
+    return hasLine ? 'timetable' : null;
   }
-  return origin && isTelegraphic(terms) ? 'next' : null;
+  if (hasLine && !hasTime && hasMeaning(terms, 'stop', 'passVerb')) return 'route';
+  const isTelegraphic = terms.every(
+    (term) => term.kind !== 'keyword' || isKeyword(term, ...TELEGRAPHIC_MEANINGS),
+  );
+  return isTelegraphic || mentionsTransport(terms) || hasMeaning(terms, 'departureVerb')
+    ? 'next'
+    : null;
 }
 
 /** Returns what the question asks for, or null when it is not about the timetable. */
 export function findIntent(terms: readonly Term[], endpoints: Endpoints): Intent | null {
   if (!isAboutShuttles(terms, endpoints)) return null;
-  // In "my race starts at 3pm" the verb is about the race.
-  const ownTerms = terms.filter(
-    (term, termIndex) =>
-      !(
-        isKeyword(term, 'first', 'last') &&
-        hasMeaning(terms.slice(Math.max(0, termIndex - 1), termIndex + 2), 'event')
-      ),
-  );
-  const intent = findKeywordIntent(ownTerms) ?? inferIntent(terms, endpoints);
-  const hasSubject =
-    terms.some(({ kind }) => kind === 'line' || kind === 'location') ||
-    hasMeaning(
-      terms,
-      'vehicle',
-      'vehicles',
-      'line',
-      'alight',
-      'timetable',
-      'nextSeveral',
-      'next',
-      'frequency',
-    ) ||
-    terms.some(({ text }) => /\b(bus|shuttle|line|navette|ligne)/.test(text));
-  return hasSubject ? intent : null;
+  return findKeywordIntent(terms) ?? inferIntent(terms, endpoints);
 }

@@ -55,22 +55,18 @@ export function parseQuestion(
   const timeLimits = findTimeLimits(terms, { ...day, intent, hasDestination, nowMs });
   if (!timeLimits) return null;
 
-  // A timetable from a given time on is a list of the next departures.
-  const isSummaryFromTime = SUMMARY_INTENTS.includes(intent) && timeLimits.length > 0;
-  const asksForSeveral = isSummaryFromTime || hasMeaning(terms, 'nextSeveral');
-  const isDeparture =
-    isSummaryFromTime || (timeLimits.length > 0 && (intent === 'first' || intent === 'last'));
+  const hasTimeLimit = timeLimits.length > 0;
+  const asksForSeveral =
+    hasMeaning(terms, 'nextSeveral') || (hasTimeLimit && SUMMARY_INTENTS.includes(intent));
+  const defaultCount = asksForSeveral ? SEVERAL_DEPARTURE_COUNT : 1;
   return {
-    intent: isDeparture ? 'next' : intent,
+    // Whatever else a question asks, a time makes it one about the departures from or up to that time.
+    intent: hasTimeLimit && intent !== 'duration' ? 'next' : intent,
     ...lineSlot,
     ...endpoints,
-    dayOffset: timeLimits.length > 0 ? null : day.dayOffset,
+    dayOffset: hasTimeLimit ? null : day.dayOffset,
     timeLimits,
-    departureCount: countTerm
-      ? Number(convertNumberWord(countTerm.text))
-      : asksForSeveral
-        ? SEVERAL_DEPARTURE_COUNT
-        : 1,
+    departureCount: countTerm ? Number(convertNumberWord(countTerm.text)) : defaultCount,
     skippedWords,
   };
 }

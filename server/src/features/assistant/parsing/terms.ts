@@ -1,7 +1,7 @@
 import { findMinimum, getElement, type Line } from '@tukki/transit';
 
 import { matchTime, type TimeExpression } from '../language/clockTimes';
-import { tokenize } from '../language/tokens';
+import { hasDigit, tokenize } from '../language/tokens';
 import { isPreposition, isVocabularyWord, matchPhrase, type Meaning } from '../language/vocabulary';
 import { matchLine } from '../names/lineMatching';
 import type { EntriesByWord, Location, NameIndex } from '../names/nameIndex';
@@ -47,9 +47,13 @@ export function hasMeaning(terms: readonly Term[], ...meanings: Meaning[]): bool
   return terms.some((term) => isKeyword(term, ...meanings));
 }
 
-/** Returns the last of `precedingTerms` that is not an article. */
+export function hasKind(terms: readonly Term[], kind: Term['kind']): boolean {
+  return terms.some((term) => term.kind === kind);
+}
+
+/** Returns the last of `precedingTerms` that is neither an article nor the word "stop". */
 export function findMarker(precedingTerms: readonly Term[]): Term | undefined {
-  return precedingTerms.findLast((term) => getTermMeaning(term) !== 'article');
+  return precedingTerms.findLast((term) => !isKeyword(term, 'article', 'stop'));
 }
 
 function isTimeMarker(term: Term | undefined): boolean {
@@ -81,6 +85,20 @@ function matchLocation(
     : null;
 }
 
+/** True for the "2" of "campus 2 airport", but not for that of "Terminal 2" or "bus 2". */
+function isShorthandTo(
+  [first, second]: readonly Reading[],
+  previousTerm: Term | undefined,
+): boolean {
+  return (
+    first?.word === '2' &&
+    second !== undefined &&
+    (second.nameWords.length > 0 || second.word === 'the') &&
+    previousTerm?.kind === 'location' &&
+    !previousTerm.candidates.some(({ name }) => hasDigit(name))
+  );
+}
+
 /** Returns the longest reading of the first words; among equals, the first in `matches`. */
 function matchTerm(
   readings: readonly Reading[],
@@ -88,6 +106,8 @@ function matchTerm(
   index: NameIndex,
 ): TermMatch {
   const previousTerm = precedingTerms.at(-1);
+  if (isShorthandTo(readings, previousTerm))
+    return { kind: 'keyword', meaning: 'to', wordCount: 1 };
   const previousMeaning = getTermMeaning(previousTerm);
   const words = readings.map(({ word }) => word);
   const isAfterPreposition = isPreposition(getTermMeaning(findMarker(precedingTerms)));

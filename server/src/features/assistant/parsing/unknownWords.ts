@@ -1,5 +1,5 @@
 import { getPrepositionRole, type Endpoints } from './endpoints';
-import { findMarker, hasMeaning, isKeyword, type Term } from './terms';
+import { findMarker, hasKind, hasMeaning, isKeyword, type Term } from './terms';
 import { hasDigit } from '../language/tokens';
 import type { Meaning } from '../language/vocabulary';
 
@@ -114,14 +114,16 @@ function isBlocking(context: TermContext, endpoints: Endpoints, hasLine: boolean
   if (term.kind !== 'keyword') return false;
   if (term.meaning === 'unsupported' || isDanglingTimeMarker(context)) return true;
 
-  // "To Thiès" and "line A" name something unknown, although they read as "this" and "a".
+  // "To Thiès", "line A" and "gare est" may name something unknown, yet read as "this", "a", "is".
   const isDoubtfulCorrection = term.isCorrected && !isKeyword(term, ...TRUSTED_CORRECTIONS);
   const isLineLetter =
     isKeyword(previousTerm, 'line') &&
     term.text.length === 1 &&
     nextTerm?.kind !== 'time' &&
     !endpoints.destination;
-  if (isDoubtfulCorrection && getAdjacentLocations(context).some(({ isComplete }) => !isComplete))
+  const isCompassPoint = term.text === 'est' && previousTerm?.kind === 'location';
+  const mayCompleteName = isDoubtfulCorrection || isCompassPoint;
+  if (mayCompleteName && getAdjacentLocations(context).some(({ isComplete }) => !isComplete))
     return true;
   return isInSlot && (isDoubtfulCorrection || isLineLetter || isKeyword(term, 'aside', 'event'));
 }
@@ -131,7 +133,7 @@ function isBlocking(context: TermContext, endpoints: Endpoints, hasLine: boolean
  * a word may be an unknown name, day, time or subject.
  */
 export function findSkippableWords(terms: readonly Term[], endpoints: Endpoints): string[] | null {
-  const hasLine = terms.some(({ kind }) => kind === 'line');
+  const hasLine = hasKind(terms, 'line');
   if (terms.some((term) => isBlocking(getTermContext(terms, term), endpoints, hasLine)))
     return null;
   const words = terms.filter(({ kind }) => kind === 'unknown').map(({ text }) => text);

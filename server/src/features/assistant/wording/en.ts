@@ -32,7 +32,8 @@ const disjunction = new Intl.ListFormat('en-GB', { type: 'disjunction' });
 const conjunction = new Intl.ListFormat('en-GB');
 
 function formatLine({ line, headsign }: LegDescription): string {
-  return joinWords(line, headsign && `(towards ${headsign})`);
+  // "Take 30 at 10:30" and "Take A" would not read as a line.
+  return joinWords(/^(\d+|.)$/.test(line) && 'line', line, headsign && `(towards ${headsign})`);
 }
 
 function formatQuestion(parts: QuestionParts): string {

@@ -1,4 +1,4 @@
-import type { QuestionCase } from './evaluation';
+import type { QuestionCase } from '../evaluation';
 
 const GATE_TO_ARENA = ['L1', '10:05', 'Porte Principale', 'Arène du Baobab', '10:24'];
 const L1_TIMETABLE = ['de 07:00 à 22:00', 'toutes les 20 min', '24 min'];

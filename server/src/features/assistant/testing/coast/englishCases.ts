@@ -1,4 +1,4 @@
-import type { QuestionCase } from './evaluation';
+import type { QuestionCase } from '../evaluation';
 
 const GATE_TO_ARENA = ['L1', '10:05', 'Main Gate', 'Baobab Arena', '10:24'];
 const L1_TIMETABLE = ['07:00 to 22:00', 'every 20 min', '24 min'];

@@ -1,4 +1,4 @@
-import type { NetworkFixture } from './network';
+import type { NetworkFixture } from '../network';
 
 /** An invented network. 2026-11-02 is a Monday. */
 // prettier-ignore

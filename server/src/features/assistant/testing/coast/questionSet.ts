@@ -1,6 +1,6 @@
-import { COAST_NETWORK } from './coastNetwork';
 import { ENGLISH_CASES } from './englishCases';
-import type { QuestionSet } from './evaluation';
+import { COAST_NETWORK } from './network';
+import type { QuestionSet } from '../evaluation';
 import { FRENCH_CASES } from './frenchCases';
 
 export default {

@@ -1,0 +1,9 @@
+import { ENGLISH_CASES } from './englishCases';
+import { CAMPUS_NETWORK } from './network';
+import type { QuestionSet } from '../evaluation';
+import { FRENCH_CASES } from './frenchCases';
+
+export default {
+  network: CAMPUS_NETWORK,
+  cases: [...ENGLISH_CASES, ...FRENCH_CASES],
+} satisfies QuestionSet;
