@@ -7,10 +7,15 @@ function getStoredTokens(secureStorage: SecureStorage): StoredValue<string[]> {
   return createStoredValue(secureStorage, { name: 'pendingRevocations', version: 1 });
 }
 
-/** Keeps `token` until the server has revoked it, which also stops its pushes. */
+/** Keeps `token` until the server has revoked it, which also stops its pushes. Never rejects. */
 export async function queueRevocation(secureStorage: SecureStorage, token: string): Promise<void> {
   const storedTokens = getStoredTokens(secureStorage);
-  await storedTokens.write([...((await storedTokens.read()) ?? []), token]);
+  try {
+    await storedTokens.write([...((await storedTokens.read()) ?? []), token]);
+  } catch {
+    // On a full disk the revocation gets this one attempt.
+    deleteSession(token).catch(() => undefined);
+  }
 }
 
 /** Never rejects. A token that could not be revoked stays queued. */

@@ -196,11 +196,12 @@ describe('sign-out', () => {
     expect(await getAppKeys()).toEqual([]);
   });
 
-  it('wipes a full disk too', async () => {
+  it('wipes and revokes on a full disk too', async () => {
     await runWithFullDisk(() => signOut(phone.services));
     await advanceTime();
 
     expect(await getAppKeys()).toEqual([]);
+    expect(getRevokedTokens()).toEqual(['Bearer token-1']);
   });
 
   it('leaves only the pending revocation while offline', async () => {

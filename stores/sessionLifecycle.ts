@@ -47,10 +47,7 @@ async function clearRiderData(services: AppServices): Promise<void> {
 }
 
 async function wipeDevice(services: AppServices, token: string): Promise<void> {
-  await Promise.allSettled([
-    queueRevocation(services.secureStorage, token),
-    clearRiderData(services),
-  ]);
+  await Promise.all([queueRevocation(services.secureStorage, token), clearRiderData(services)]);
   void sendPendingRevocations(services.secureStorage);
   await clearDeviceStorage();
 }
