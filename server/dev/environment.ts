@@ -11,7 +11,7 @@ import {
 } from '../src/database/connection';
 import { migrateDatabase } from '../src/database/migrator';
 
-export interface DevEnvironment extends DatabaseConnection {
+interface DevEnvironment extends DatabaseConnection {
   config: Config;
   clock: DevClock;
 }

@@ -19,6 +19,7 @@ it('names every missing variable', () => {
 
 it.each([
   ['DATABASE_URL', 'mysql://localhost', 'DATABASE_URL must be a postgres:// URL'],
+  ['DATABASE_URL', 'postgres://user:a#b@localhost', 'DATABASE_URL must be a valid URL'],
   ['ACCREDITATION_HASH_KEY', 'short', 'ACCREDITATION_HASH_KEY must have 32 characters or more'],
   ['OPERATIONS_API_KEY', 'a b'.repeat(20), 'OPERATIONS_API_KEY must be ASCII without white space'],
   ['TRUST_PROXY', 'true', 'TRUST_PROXY must be an integer from 0 to 10'],

@@ -28,7 +28,13 @@ const networksSchema = z
 
 const configSchema = z
   .object({
-    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL')
+      .refine(
+        URL.canParse,
+        'must be a valid URL; percent-encode special characters in the password',
+      ),
     DATABASE_POOL_SIZE: createIntegerSchema(4, 500).default(20),
     ACCREDITATION_HASH_KEY: keySchema,
     OPERATIONS_API_KEY: keySchema.regex(/^[!-~]*$/, 'must be ASCII without white space'),

@@ -1,8 +1,8 @@
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@tukki/transit';
 import type { RequestHandler } from 'express';
-
 import type { Logger } from 'pino';
 import { collectDefaultMetrics } from 'prom-client';
+
 import { createApp } from './app';
 import { startPeriodicTask, type BackgroundTask } from './common/backgroundTask';
 import type { AppContext } from './context';

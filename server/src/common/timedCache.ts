@@ -12,7 +12,6 @@ export interface TimedCache<T> {
   /** Concurrent callers share one `loadValue` call. A rejection is not cached. */
   get: (key: string, loadValue: () => Promise<T>) => Promise<T>;
   delete: (key: string) => void;
-  clear: () => void;
 }
 
 export function createTimedCache<T>(options: TimedCacheOptions): TimedCache<T> {
@@ -34,6 +33,5 @@ export function createTimedCache<T>(options: TimedCacheOptions): TimedCache<T> {
       return value;
     },
     delete: (key) => void entries.delete(key),
-    clear: () => entries.clear(),
   };
 }

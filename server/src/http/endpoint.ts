@@ -30,7 +30,7 @@ export interface Endpoint {
 
 type Parsed<TSchema> = TSchema extends z.ZodType ? z.output<TSchema> : undefined;
 
-export interface HandlerInput<TEndpoint extends Endpoint> {
+interface HandlerInput<TEndpoint extends Endpoint> {
   params: Parsed<TEndpoint['params']>;
   query: Parsed<TEndpoint['query']>;
   body: Parsed<TEndpoint['body']>;
@@ -38,9 +38,11 @@ export interface HandlerInput<TEndpoint extends Endpoint> {
   getClientAddress: () => string | undefined;
 }
 
-type HandlerResult<TEndpoint extends Endpoint> = TEndpoint['response'] extends z.ZodType
-  ? Parsed<TEndpoint['response']> | PreparedBody<Parsed<TEndpoint['response']>>
-  : void;
+type ResponseBody<TSchema> = Parsed<TSchema> | PreparedBody<Parsed<TSchema>>;
+
+type HandlerResult<TSchema> = TSchema extends z.ZodType
+  ? ResponseBody<TSchema> | Promise<ResponseBody<TSchema>>
+  : Promise<void>;
 
 export interface Route {
   endpoint: Endpoint;
@@ -53,9 +55,7 @@ export function defineEndpoint<const TEndpoint extends Endpoint>(endpoint: TEndp
 
 export function createRoute<TEndpoint extends Endpoint>(
   endpoint: TEndpoint,
-  handle: (
-    input: HandlerInput<TEndpoint>,
-  ) => HandlerResult<TEndpoint> | Promise<HandlerResult<TEndpoint>>,
+  handle: (input: HandlerInput<TEndpoint>) => HandlerResult<TEndpoint['response']>,
 ): Route {
   return { endpoint, handle: handle as Route['handle'] };
 }

@@ -30,7 +30,10 @@ function createMessageClasses(app: Express): ServerOptions {
 }
 
 /** `stop` refuses new connections and resolves once the requests in progress have completed. */
-export async function listen(app: Express, { HOST, PORT }: Config): Promise<HttpServer> {
+export async function listen(
+  app: Express,
+  { HOST, PORT }: Pick<Config, 'HOST' | 'PORT'>,
+): Promise<HttpServer> {
   const options: ServerOptions = {
     ...createMessageClasses(app),
     keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
@@ -42,7 +45,10 @@ export async function listen(app: Express, { HOST, PORT }: Config): Promise<Http
     else if (request.httpVersion === '1.1') response.removeHeader('Connection');
     app(request, response);
   });
-  await once(server.listen({ host: HOST, port: PORT, backlog: CONNECTION_BACKLOG }), 'listening');
+  server.listen({ host: HOST, port: PORT, backlog: CONNECTION_BACKLOG });
+  await once(server, 'listening').catch((error) => {
+    throw new Error(`Cannot listen on HOST ${HOST} and PORT ${PORT} (${error.code}).`);
+  });
 
   return {
     port: (server.address() as AddressInfo).port,

@@ -3,7 +3,7 @@ import pg from 'pg';
 
 const SERVER_URL = process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432';
 
-export function getDatabaseUrl(name: string) {
+function getDatabaseUrl(name: string) {
   const url = new URL(SERVER_URL);
   url.pathname = name;
   return url.href;

@@ -1,7 +1,7 @@
 import { createTestTimetable } from './fixtures';
 import type { PushSenders } from '../features/push/messages';
 
-export const SAMPLE_ID = '00000000-0000-4000-8000-000000000001';
+const SAMPLE_ID = '00000000-0000-4000-8000-000000000001';
 export const SAMPLE_SECRETS = {
   accreditationNumber: 'ZQ7SECRET9',
   question: 'when is the next shuttle to the xylophone hall',

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 
 import { hashTestNumber, insertAccreditations } from '../../testing/fixtures';
 import { startTestApp } from '../../testing/testApp';
-import { useTestDatabase } from '../../testing/testDatabase';
+import { useTestDatabase, waitUntilBlocked } from '../../testing/testDatabase';
 
 const testDatabase = useTestDatabase();
 
@@ -71,6 +71,22 @@ it('refuses the token of a revoked accreditation within 5 s', async () => {
   app.clock.advance(5000);
 
   expect((await rider.get('/feed')).status).toBe(401);
+});
+
+it('refuses a sign-in that overlaps the revocation of its number', async () => {
+  await insertAccreditations(testDatabase.database, ['AB12CD34']);
+  const { anonymous } = await startTestApp(testDatabase);
+  const revocation = await testDatabase.database.startTransaction().execute();
+  await revocation.deleteFrom('accreditations').execute();
+  const status = anonymous
+    .post('/auth/accreditation')
+    .send({ accreditationNumber: 'AB12CD34' })
+    .then((response) => response.status);
+  await waitUntilBlocked(testDatabase.pool);
+
+  await revocation.commit().execute();
+
+  expect(await status).toBe(401);
 });
 
 it('gives concurrent requests their own sessions', async () => {

@@ -6,6 +6,8 @@ import type { Database } from '../../database/connection';
 import { createRoute, type Route } from '../../http/endpoint';
 import { ProblemError } from '../../http/problems';
 
+const FOREIGN_KEY_VIOLATION = '23503';
+
 async function isAccredited(database: Database, accreditationHash: string): Promise<boolean> {
   const row = await database
     .selectFrom('accreditations')
@@ -29,7 +31,12 @@ export function createAuthRoutes(context: AppContext): Route[] {
       }
       // Checked after the lookup, so that guesses sent in parallel with this one have been counted.
       await failureLimiter.assertAvailable(clientAddress);
-      const { token, expiresAt } = await sessionStore.create(hash);
+      const { token, expiresAt } = await sessionStore.create(hash).catch((error) => {
+        // The number has been revoked since the lookup.
+        throw error.code === FOREIGN_KEY_VIOLATION
+          ? new ProblemError(UNKNOWN_ACCREDITATION)
+          : error;
+      });
       return { token, expiresAt: expiresAt.toISOString() };
     }),
     createRoute(AUTH_ENDPOINTS.signOut, ({ session }) => sessionStore.delete(session)),
