@@ -8,8 +8,8 @@ const MIN_WORD_LENGTH = 4;
 const STEM_LENGTH = 5;
 /** Words that most questions hold, whatever their subject. */
 const COMMON_TEXT = `what when where which does should have with from there this that need want next
-  line stop shuttle time tell take between airport quand comment quel quelle quels puis peut dois faire
-  pour dans avec sont elles être ligne arrêt navette heure prendre prochain depuis entre horaire aéroport`;
+  line stop shuttle time tell take between quand comment quel quelle quels puis peut dois faire
+  pour dans avec sont elles être ligne arrêt navette heure prendre prochain depuis entre horaire`;
 
 function getStems(text: string): Set<string> {
   const words = normalizeSearchText(text).split(' ');

@@ -8,6 +8,7 @@ import { MessageList } from '@/components/assistant/MessageList';
 import { FeedGate } from '@/components/transit/FeedGate';
 import { StaleFeedBanner } from '@/components/transit/StaleFeedBanner';
 import { AppText } from '@/components/ui/AppText';
+import { Divider } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Mascot } from '@/components/ui/Mascot';
 import { Screen } from '@/components/ui/Screen';
@@ -56,6 +57,7 @@ export function AssistantScreen(): ReactElement {
     <FeedGate header={header} skeleton={<Skeleton rowCounts={[1]} />}>
       {(feedData) => (
         <Screen header={header} isScrollable={false}>
+          <Divider />
           <MessageList {...feedData} />
           <Composer {...feedData} />
         </Screen>

@@ -89,5 +89,10 @@ export function MessageList({ feed, timetable }: FeedData): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 10, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm },
+  content: {
+    gap: 10,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
 });

@@ -51,6 +51,14 @@ describe('names', () => {
     );
   });
 
+  it('does not join "bus de" to a name that contains "bus"', () => {
+    const network = createNetwork({ stops: { Moulin: 0, 'Moulin Parc-O-Bus': 5, Quai: 10 } });
+
+    expect(getAnswer(network, 'prochain bus de moulin au quai')).toBe(
+      'Take L1 at 11:00 from Moulin. Get off at Quai at 11:10.',
+    );
+  });
+
   it('prefers a whole name to a longer one that contains it', () => {
     const network = createNetwork({ stops: { Zoo: 0, 'Old Quay': 10, Quay: 20 } });
 
@@ -88,7 +96,7 @@ describe('journeys', () => {
     );
 
     expect(getAnswer(network, 'zoo to quay')).toBe(
-      'Take L2 at 11:00 from Zoo. Change at Mill (11:10) to L3 at 11:15. Get off at Quay at 11:25.\n\n' +
+      'Take L2 at 11:00 from Zoo.\nChange at Mill (11:10) to L3 at 11:15.\nGet off at Quay at 11:25.\n\n' +
         'Or take L1 at 11:00 from Zoo. Get off at Quay at 12:30.',
     );
   });
@@ -134,6 +142,15 @@ describe('the reply', () => {
         'Next shuttle from Central Market to East Beach tomorrow arriving by 15:00?',
       ],
     );
+  });
+
+  it('does not offer a line that has no trip', () => {
+    const extract = createExtract(COAST_NETWORK);
+    extract.serviceDays = extract.serviceDays.filter(({ lineId }) => lineId !== 'L2');
+
+    const reply = answerQuestion({ question: 'Line timetable', locale: 'en', extract }, NOW_MS);
+
+    expect(reply.choiceLabels).toEqual(['L1', 'L3', 'L4']);
   });
 
   it('links to both lines of a journey with a change', () => {

@@ -8,10 +8,8 @@ import {
   findAmbiguousSlot,
   findMissingSlot,
   getCandidates,
-  type Candidates,
-  type Slot,
 } from './answering/resolveQuery';
-import { suggestDestinations, suggestOrigins } from './answering/suggestions';
+import { suggestOptions } from './answering/suggestions';
 import { createNameIndex } from './names/nameIndex';
 import { parseQuestion } from './parsing/parseQuestion';
 import type { ParsedQuestion, Query } from './parsing/query';
@@ -22,11 +20,6 @@ import type { QuestionParts } from './wording/messages';
 
 const NOT_FOUND: AssistantReply = { answer: null };
 const MAX_LINK_COUNT = 3;
-
-function suggestOptions(context: AnswerContext, query: Query, slot: Slot): Candidates[Slot] {
-  if (slot === 'line') return context.schedule.lines;
-  return slot === 'origin' ? suggestOrigins(context, query) : suggestDestinations(context, query);
-}
 
 /** Returns the lines whose trips can be part of the answer, also with one change. */
 function getRequiredLineIds(schedule: Schedule, { line, origin, destination }: Query): string[] {
@@ -63,7 +56,7 @@ function replyToQuery(context: AnswerContext, query: Query, parts: QuestionParts
   const dependsOnOrigin =
     query.destination !== null || ['next', 'first', 'last'].includes(query.intent);
   if (query.origin || !dependsOnOrigin) return reply;
-  const choices = createChoices(context, parts, 'origin', suggestOrigins(context, query));
+  const choices = createChoices(context, parts, 'origin', suggestOptions(context, query, 'origin'));
   return choices.choices
     ? { ...reply, ...choices, answer: `${answer.text}\n\n${messages.originOffer}` }
     : reply;
@@ -83,6 +76,7 @@ function replyToQuestion(context: AnswerContext, question: ParsedQuestion): Assi
   }
 
   const options = ambiguousSlot ? candidates[slot] : suggestOptions(context, query, slot);
+  if (options.length === 0) return replyWithoutService(context, query, parts);
   const choices = createChoices(context, parts, slot, options);
   const { prompts, ambiguousStopPrompt } = context.messages;
   const isAmbiguousStop = ambiguousSlot === 'origin' || ambiguousSlot === 'destination';

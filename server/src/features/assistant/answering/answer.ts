@@ -9,7 +9,7 @@ export interface Answer {
   isInPast?: boolean;
 }
 
-const MAX_ROW_COUNT = 12;
+const MAX_ROW_COUNT = 8;
 
 export function createLineLink({ line, direction }: StopCall): AssistantLink {
   return { type: 'line', lineId: line.id, directionId: direction.id };

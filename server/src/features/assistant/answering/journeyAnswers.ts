@@ -47,7 +47,7 @@ function formatJourney(
   if (!secondLeg) return `${boarding} ${messages.formatAlighting(first)}`;
   const second = describeLeg(context, secondLeg, formatClockTime(secondLeg.departure.timeMs));
   return [boarding, messages.formatChange(first, second), messages.formatAlighting(second)].join(
-    ' ',
+    '\n',
   );
 }
 

@@ -1,9 +1,13 @@
-import { canAlight, getCallStopId, getDirectionCalls } from '@tukki/transit';
+import { canAlight, getCallStopId, getDirectionCalls, type Line } from '@tukki/transit';
 
+import { answerQuery } from './answerQuery';
 import type { AnswerContext } from './context';
+import { findMissingSlot, type Candidates, type Slot } from './resolveQuery';
 import { findAllRides } from './rides';
 import type { Location } from '../names/nameIndex';
 import type { Query } from '../parsing/query';
+
+const MAX_SUGGESTION_COUNT = 40;
 
 function getCallCount({ schedule }: AnswerContext, { stopIds }: Location): number {
   return stopIds.reduce(
@@ -27,7 +31,7 @@ function findLocations(
 }
 
 /** Returns the stops with a direct shuttle for the query, then those that need one change. */
-export function suggestOrigins(context: AnswerContext, { line, destination }: Query): Location[] {
+function suggestOrigins(context: AnswerContext, { line, destination }: Query): Location[] {
   const findBoardingStopIds = (toStopIds: string[] | undefined): string[] =>
     findAllRides(context, line, toStopIds ? new Set(toStopIds) : null).map(({ call }) =>
       getCallStopId(call),
@@ -44,7 +48,7 @@ export function suggestOrigins(context: AnswerContext, { line, destination }: Qu
 }
 
 /** Returns the venues, then the other stops, that a direct shuttle for the query reaches. */
-export function suggestDestinations(context: AnswerContext, { line, origin }: Query): Location[] {
+function suggestDestinations(context: AnswerContext, { line, origin }: Query): Location[] {
   const isOrigin = (stopId: string): boolean => origin?.stopIds.includes(stopId) ?? false;
   const stopIds = (line ? [line] : context.schedule.lines).flatMap((rideLine) =>
     rideLine.directions.flatMap((direction) => {
@@ -66,4 +70,17 @@ export function suggestDestinations(context: AnswerContext, { line, origin }: Qu
       stopIds.filter((id) => !venueStopIds.has(id) && !isOrigin(id)),
     ),
   ];
+}
+
+/** Returns values for a slot that `query` lacks, leaving out those that have no shuttle. */
+export function suggestOptions(context: AnswerContext, query: Query, slot: Slot): Candidates[Slot] {
+  const hasShuttle = (option: Line | Location): boolean => {
+    const nextQuery = { ...query, [slot]: option };
+    const canCheck = context.schedule.serviceDays.length > 0 && !findMissingSlot(nextQuery);
+    return !canCheck || answerQuery(context, nextQuery) !== null;
+  };
+  if (slot === 'line')
+    return context.schedule.lines.slice(0, MAX_SUGGESTION_COUNT).filter(hasShuttle);
+  const locations = (slot === 'origin' ? suggestOrigins : suggestDestinations)(context, query);
+  return locations.slice(0, MAX_SUGGESTION_COUNT).filter(hasShuttle);
 }

@@ -50,9 +50,13 @@ export function answerSummary(context: AnswerContext, query: Query): Answer | nu
   const { messages, nowMs } = context;
   const serviceDate = addDays(getEventDate(nowMs), query.dayOffset ?? 0);
   const window = getServiceDateWindow('earliest', serviceDate);
-  const rows = findRideGroups(context, query)
-    .map((rides) => selectJourneys(getDirectJourneys(context, rides), window))
-    .sort((first, second) => second.length - first.length)
+  const groups = findRideGroups(context, query).map((rides) =>
+    selectJourneys(getDirectJourneys(context, rides), window),
+  );
+  const maxTripCount = Math.max(...groups.map(({ length }) => length));
+  const isOccasional = ({ length }: Journey[]): boolean => length < maxTripCount / 2;
+  const rows = groups
+    .sort((first, second) => Number(isOccasional(first)) - Number(isOccasional(second)))
     .flatMap((journeys) => {
       const [journey] = journeys;
       const summary = summarizeJourneys(journeys, serviceDate);

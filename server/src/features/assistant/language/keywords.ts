@@ -14,9 +14,9 @@ export const INTENT_PHRASES = {
     a partir de quelle heure, a partir de quand, from what time`,
   last: `last, latest, final bus, final shuttle, final departure, how late, until when, till when,
     until what time, till what time, stop running, stops running, stop for the night, last one, jusqu a quel heure,
-    finish, finishes, end, ends,
+    
     dernier, derniere, derniers, dernieres, plus tard, jusqu a quelle heure, jusqu a quand,
-    jusqua quelle heure, jusqua quand, finit, fini, termine, fin`,
+    jusqua quelle heure, jusqua quand`,
   timetable: `timetable, timetables, full timetable, full schedule, all day,
     time table, schedule, schedules, times, timings, hours, horaire,
     horaires, heures, planning, grille, amplitude, info, infos, information, informations, details`,
@@ -60,7 +60,8 @@ export const SYNTAX_PHRASES = {
   vehicles:
     'buses, busses, shuttles, departures, trips, lines, navettes, departs, passages, lignes',
   line: 'line, route, ligne, number, numero, num, line no, ligne no, ligne n, bus no',
-  article: `the, teh, da, la, le, les, l, my, our, mon, ma, notre, venue, site, site de, site du`,
+  article: `the, teh, da, la, le, les, l, venue, site, site de, site du`,
+  possessive: 'my, our, mon, ma, notre',
   stop: 'stop, bus stop, arret, arret de, arret du, arret d, arret des, arret de bus, arrete, arretent',
   passVerb:
     'pass, passes, passing, come, comes, coming, call, calls, passe, passent, passer, vient',
@@ -89,6 +90,8 @@ export const SYNTAX_PHRASES = {
   departureVerb: `leave, leaves, leaving, depart from, departing, take, taking, catch, board, get on,
     im, i m, i am, we re, we are, staying, standing, partir, pars, part, partent, partant, quitter,
     quitte, prendre, prends, prend, monte, monter, suis, chui, chuis, jsuis, on est, sommes`,
+  /** With a time it says when the rider is free to leave, and without one it asks for the last trip. */
+  endVerb: 'finish, finishes, finished, end, ends, done, finit, finis, fini, finir, termine, fin',
   /** An appointment: a time next to it is a deadline. */
   event: `match, game, race, final, heat, event, competition, training, practice, session, ceremony,
     meeting, flight, epreuve, finale, course, compet, entrainement, seance, ceremonie, reunion, vol,
@@ -101,9 +104,9 @@ export const DAY_PHRASES = {
   today: `today, 2day, todays, aujourd hui, aujourdhui, ajd, auj, ojd, du jour, this, ce, cet, cette`,
   tomorrow:
     'tomorrow, tomorrows, tmrw, tmr, tmw, tmrow, tomoro, 2moro, 2morrow, demain, dmn, 2main',
-  morning: 'morning, matin, matinee, mat',
-  afternoon: 'afternoon, apres midi, apresmidi, aprem, aprm',
-  evening: 'evening, soir, soiree',
+  morning: 'morning, early, tot, matin, matinee, mat',
+  afternoon: 'afternoon, early afternoon, apres midi, apresmidi, aprem, aprm',
+  evening: 'evening, early evening, soir, soiree',
   night: 'night, nuit',
   tonight: 'tonight, tonite, 2nite, 2night',
 };

@@ -37,8 +37,10 @@ function rankEntry(span: readonly Reading[], { names, words }: NameEntry<unknown
   if (isFunctionWord(getElement(span, 0)) || isFunctionWord(getElement(span, -1))) return RANK.none;
 
   const significantSpan = span.filter(({ typedWord }) => !isConnector(typedWord));
-  // A preposition belongs to a name only in its own position; elsewhere it separates two names.
-  const isPlausible = significantSpan.some(isFunctionWord)
+  // A preposition or "bus" belongs to a name only in its own position; elsewhere it is grammar.
+  const isPlausible = significantSpan.some(
+    (reading) => isFunctionWord(reading) || getMeaning(reading.typedWord) === 'vehicle',
+  )
     ? names.some((name) => name.some((_, offset) => isSequenceAt(span, name, offset)))
     : significantSpan.every(({ nameWords }) => nameWords.some((word) => words.has(word)));
   if (!isPlausible) return RANK.none;

@@ -40,7 +40,8 @@ function readToken(token: Token, index: NameIndex): Reading[] {
   );
   if (synonyms.length > 0 || isVocabularyWord(word)) return [{ ...reading, nameWords: synonyms }];
 
-  const joinedWords = splitJoinedWords(word, index);
+  const similarNames = findSimilarWords(word, index.lexicon);
+  const joinedWords = similarNames.errorCount > 1 && splitJoinedWords(word, index);
   if (joinedWords) {
     return joinedWords.flatMap((part, partIndex) =>
       readToken(
@@ -51,7 +52,6 @@ function readToken(token: Token, index: NameIndex): Reading[] {
   }
 
   const completions = findCompletions(word, index);
-  const similarNames = findSimilarWords(word, index.lexicon);
   const similarKeywords = findSimilarWords(word, VOCABULARY_LEXICON);
   const isNameCloser = similarNames.errorCount <= similarKeywords.errorCount;
   const nameWords = completions.length > 0 || !isNameCloser ? completions : similarNames.words;

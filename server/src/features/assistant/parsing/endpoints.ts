@@ -22,6 +22,7 @@ const ROLES_BY_PREPOSITION: Partial<Record<Meaning, Role>> = {
 
 const ROLES_BY_VERB: Partial<Record<Meaning, Role>> = {
   departureVerb: 'origin',
+  endVerb: 'origin',
   motionVerb: 'destination',
   arrivalVerb: 'destination',
   alight: 'destination',

@@ -6,7 +6,6 @@ import type { Meaning } from '../language/vocabulary';
 /** When a question has keywords of several intents, the first of these wins. */
 const KEYWORD_INTENTS = [
   'first',
-  'last',
   'next',
   'frequency',
   'duration',
@@ -59,12 +58,14 @@ function isAboutShuttles(terms: readonly Term[], { origin, destination }: Endpoi
 
 function findKeywordIntent(allTerms: readonly Term[]): Intent | undefined {
   // In "my race starts at 3pm" and "my first match", the word is about the event.
-  const isEventTime = hasMeaning(allTerms, 'event') && hasKind(allTerms, 'time');
-  const terms = allTerms.filter((term) => !(isEventTime && isKeyword(term, 'first', 'last')));
-  if (hasMeaning(terms, 'first') && hasMeaning(terms, 'last')) return 'timetable';
+  const hasTime = hasKind(allTerms, 'time');
+  const isEventTime = hasTime && hasMeaning(allTerms, 'event');
+  const terms = allTerms.filter((term) => !(isEventTime && isKeyword(term, 'first')));
+  const asksForLast = hasMeaning(terms, 'last') || (!hasTime && hasMeaning(terms, 'endVerb'));
+  if (asksForLast) return hasMeaning(terms, 'first') ? 'timetable' : 'last';
   if (hasMeaning(terms, 'frequency') && hasMeaning(terms, 'duration', 'timetable'))
     return 'timetable';
-  if (hasMeaning(terms, 'nextSeveral') && !hasMeaning(terms, 'last')) return 'next';
+  if (hasMeaning(terms, 'nextSeveral')) return 'next';
   return KEYWORD_INTENTS.find((intent) => hasMeaning(terms, intent));
 }
 

@@ -51,8 +51,9 @@ export function parseQuestion(
   const skippedWords = findSkippableWords(terms, endpoints);
   const intent = findIntent(terms, endpoints);
   if (!skippedWords || !intent) return null;
+  const hasOrigin = endpoints.origin !== undefined;
   const hasDestination = endpoints.destination !== undefined;
-  const timeLimits = findTimeLimits(terms, { ...day, intent, hasDestination, nowMs });
+  const timeLimits = findTimeLimits(terms, { ...day, intent, hasOrigin, hasDestination, nowMs });
   if (!timeLimits) return null;
 
   const hasTimeLimit = timeLimits.length > 0;

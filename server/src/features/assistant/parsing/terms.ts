@@ -51,9 +51,9 @@ export function hasKind(terms: readonly Term[], kind: Term['kind']): boolean {
   return terms.some((term) => term.kind === kind);
 }
 
-/** Returns the last of `precedingTerms` that is neither an article nor the word "stop". */
+/** Returns the last of `precedingTerms` that is not an article, a possessive or the word "stop". */
 export function findMarker(precedingTerms: readonly Term[]): Term | undefined {
-  return precedingTerms.findLast((term) => !isKeyword(term, 'article', 'stop'));
+  return precedingTerms.findLast((term) => !isKeyword(term, 'article', 'possessive', 'stop'));
 }
 
 function isTimeMarker(term: Term | undefined): boolean {

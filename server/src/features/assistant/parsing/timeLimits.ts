@@ -20,6 +20,7 @@ interface Period {
 interface TimeContext {
   intent: Intent;
   dayOffset: DayOffset | null;
+  hasOrigin: boolean;
   hasDestination: boolean;
   nowMs: number;
 }
@@ -44,7 +45,9 @@ function getRelation(
   const marker = getTermMeaning(findMarker(precedingTerms));
   if (marker === 'after' || marker === 'from') return 'leave_at';
   const verb = getTermMeaning(
-    precedingTerms.findLast((term) => isKeyword(term, 'arrivalVerb', 'event', 'departureVerb')),
+    precedingTerms.findLast((term) =>
+      isKeyword(term, 'arrivalVerb', 'event', 'departureVerb', 'endVerb'),
+    ),
   );
   if (verb === 'arrivalVerb' || verb === 'event') return 'arrive_by';
   if (marker === 'for' && hasDestination) return 'arrive_by';
@@ -126,11 +129,13 @@ function getPeriodLimits(
 export function findTimeLimits(terms: readonly Term[], context: TimeContext): TimeLimit[] | null {
   const periods = terms.flatMap((term) => (term.kind === 'keyword' && PERIODS[term.meaning]) || []);
   const [timeTerm, otherTimeTerm] = terms.filter((term) => term.kind === 'time');
-  const [period, otherPeriod] = periods;
+  const [period, otherPeriod] = new Set(periods);
   if (otherTimeTerm || otherPeriod) return null;
   if (!timeTerm) return period ? getPeriodLimits(period, context) : [];
 
   const relation = getRelation(terms.slice(0, terms.indexOf(timeTerm)), context);
+  // A deadline needs a destination to arrive at.
+  if (relation === 'arrive_by' && context.hasOrigin && !context.hasDestination) return null;
   const instants = resolveTime(timeTerm.expression, period, context);
   const horizonMs = getDateStartMs(getEventDate(context.nowMs)) + 2 * MS_PER_DAY;
   if (instants.some((timeMs) => timeMs > horizonMs)) return null;

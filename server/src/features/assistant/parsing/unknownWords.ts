@@ -111,6 +111,8 @@ function isBlocking(context: TermContext, endpoints: Endpoints, hasLine: boolean
   const { term, previousTerm, nextTerm } = context;
   const isInSlot = isInEmptySlot(context, endpoints, hasLine);
   if (term.kind === 'unknown') return isInSlot || isUnknownWordBlocking(context);
+  // The assistant does not know which hotel is "my hotel".
+  if (term.kind === 'location') return isKeyword(previousTerm, 'possessive');
   if (term.kind !== 'keyword') return false;
   if (term.meaning === 'unsupported' || isDanglingTimeMarker(context)) return true;
 

@@ -59,7 +59,7 @@ export const ENGLISH_MESSAGES: Messages = {
   ambiguousStopPrompt: 'I know several stops with that name.',
   originOffer: 'Which stop are you leaving from? I’ll give you its times.',
   anyLineLabel: 'Try any line',
-  moreRows: 'There are more: name a line or a destination.',
+  moreRows: 'There are more. Ask again with a line or a destination.',
   stopsHeading: 'Stops, in order:',
   formatQuestion,
   formatSkippedWords: (words) =>

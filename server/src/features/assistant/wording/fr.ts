@@ -66,7 +66,7 @@ export const FRENCH_MESSAGES: Messages = {
   ambiguousStopPrompt: 'Plusieurs arrêts portent ce nom.',
   originOffer: 'De quel arrêt partez-vous\u00a0? Je vous donne ses horaires.',
   anyLineLabel: 'Essayer toutes les lignes',
-  moreRows: 'Il y en a d’autres\u00a0: précisez une ligne ou une destination.',
+  moreRows: 'Il y en a d’autres. Redemandez avec une ligne ou une destination.',
   stopsHeading: 'Les arrêts, dans l’ordre\u00a0:',
   formatQuestion,
   formatSkippedWords: (words) =>
