@@ -1,11 +1,13 @@
-/** The baseline: for each request a session SELECT, a data SELECT and `res.json`, by default Express. */
-import { createRequire } from 'node:module';
+/**
+ * The baseline of `benchmarks/http`: Express with its defaults, and for each request an indexed
+ * session SELECT, a data SELECT and `res.json`.
+ */
+import express from 'express';
+import type { AddressInfo } from 'node:net';
 
-import { connectDatabase } from '../../server/src/database/connection';
-import { hashToken } from '../../server/src/features/auth/hashing';
+import { connectDatabase } from '../src/database/connection';
+import { hashToken } from '../src/features/auth/hashing';
 
-// The server's own copy, so that both sides run the same version.
-const express = createRequire(new URL('../../server/', import.meta.url))('express');
 const { pool } = connectDatabase(String(process.env.DATABASE_URL), { max: 20 });
 const app = express();
 
@@ -17,7 +19,7 @@ app.get('/metrics', (_request, response) => {
 app.use(async (request, response, next) => {
   const { rowCount } = await pool.query(
     'SELECT id, accreditation_hash FROM sessions WHERE token_hash = $1 AND expires_at > now()',
-    [hashToken(request.headers.authorization.replace('Bearer ', ''))],
+    [hashToken(String(request.headers.authorization).replace('Bearer ', ''))],
   );
   return rowCount ? next() : response.sendStatus(401);
 });
@@ -37,5 +39,6 @@ app.get('/feed', async (_request, response) => {
 });
 
 const server = app.listen(0, '127.0.0.1', () => {
-  console.log(JSON.stringify({ port: server.address().port, msg: 'listening' }));
+  const { port } = server.address() as AddressInfo;
+  console.log(JSON.stringify({ port, msg: 'listening' }));
 });
