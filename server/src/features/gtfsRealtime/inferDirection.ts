@@ -18,7 +18,7 @@ const MAX_MOVEMENT_AGE_MS = 2 * MS_PER_MINUTE;
 const MAX_HEADING_DIFFERENCE_DEGREES = 90;
 const SCHEDULE_TOLERANCE_MS = 20 * MS_PER_MINUTE;
 
-export interface DirectionQuery {
+interface DirectionQuery {
   vehicle: FeedVehicle;
   /** The directions of the vehicle's route that its `direction_id`, if any, allows. */
   candidates: Direction[];

@@ -24,7 +24,7 @@ export interface CliEnvironment extends DatabaseConnection {
   clock: Clock;
 }
 
-export interface CliDependencies {
+interface CliDependencies {
   /** Called once the arguments are valid, so that `--help` needs no database. */
   openEnvironment: () => Promise<CliEnvironment>;
   output: Pick<Console, 'log' | 'error'>;

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { DateOrder } from './csv/dateTimeFields';
 import type { ParseContext } from './csv/parseCsv';
 import { ErrorCollector } from './importErrors';
@@ -14,19 +16,16 @@ export interface ImportContext extends ParseContext {
 export type ImportOptions = Omit<ImportContext, 'errors'> & { dryRun?: boolean };
 
 /** Runs `apply` in one transaction, which an error or `dryRun` rolls back. */
-export async function runImport<T>(
+export function runImport<T>(
   options: ImportOptions,
   apply: (context: ImportContext) => Promise<T>,
 ): Promise<T> {
-  const transaction = await options.database.startTransaction().execute();
-  try {
+  return options.database.transaction().execute(async (transaction) => {
     // Serialises imports, so that none invalidates what another has checked. Readers do not wait.
     await transaction.selectFrom('feed_revision').selectAll().forUpdate().execute();
+    await sql`SAVEPOINT before_import`.execute(transaction);
     const result = await apply({ ...options, database: transaction, errors: new ErrorCollector() });
-    await (options.dryRun ? transaction.rollback() : transaction.commit()).execute();
+    if (options.dryRun) await sql`ROLLBACK TO SAVEPOINT before_import`.execute(transaction);
     return result;
-  } catch (error) {
-    await transaction.rollback().execute();
-    throw error;
-  }
+  });
 }

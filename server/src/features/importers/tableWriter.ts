@@ -9,7 +9,7 @@ const MAX_LISTED_ID_COUNT = 10;
 type OrderedTable = 'venues' | 'stops' | 'lines' | 'directions' | 'faq_entries' | 'notices';
 
 /** By id, a hash of the stored content. */
-export type ContentHashes = Map<string, string>;
+type ContentHashes = Map<string, string>;
 
 /** Inserts `rows`, which must hold every column. Other properties are ignored. */
 export async function insertRows<TTable extends keyof Tables>(

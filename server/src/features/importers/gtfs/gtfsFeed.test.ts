@@ -98,6 +98,6 @@ it('names a trip that it leaves out', async () => {
   const directory = writeGtfs(createGtfsTripFiles({ T1: 'A 07:00, C 07:15', T2: 'A 08:00' }));
 
   expect(await cli.apply('import-gtfs', directory)).toContain(
-    'Left out: 1 trips that run on no date or have under two stops (T2)',
+    'Left out, trips that run on no date or have under two stops: 1 (T2)',
   );
 });

@@ -77,7 +77,7 @@ function createLines(
 function describeOmissions(idsByLabel: Record<string, string[]>): string[] {
   return Object.entries(idsByLabel)
     .filter(([, ids]) => ids.length > 0)
-    .map(([label, ids]) => `Left out: ${ids.length} ${label} (${formatIdList(ids)})`);
+    .map(([label, ids]) => `Left out, ${label}: ${ids.length} (${formatIdList(ids)})`);
 }
 
 export async function importGtfs(

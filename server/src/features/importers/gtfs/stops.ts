@@ -7,7 +7,7 @@ import { readInputFile } from '../csv/inputFile';
 import { type ParseContext, parseCsv } from '../csv/parseCsv';
 import type { ErrorCollector, Located } from '../importErrors';
 
-export interface VenueLinks {
+interface VenueLinks {
   venues: Located<Venue>[];
   venueIdsByStopId: Map<string | undefined, string>;
 }
