@@ -14,9 +14,29 @@ export interface DepartureGroup extends StopCall {
   departures: Departure[];
 }
 
-/** Stop patterns that share a line, a headsign and a last stop are one destination to a rider. */
-function getDestinationKey({ line, direction }: StopCall): string {
-  return JSON.stringify([line.id, direction.headsign, direction.stopIds.at(-1)]);
+function getOnwardRouteKey({ line, direction, stopIndex }: StopCall): string {
+  return JSON.stringify([line.id, direction.stopIds.slice(stopIndex)]);
+}
+
+/**
+ * Stop patterns of a line are one destination to a rider when they continue through the same stops,
+ * or share a headsign and a last stop.
+ */
+function groupByDestination(calls: readonly StopCall[]): Map<string, StopCall[]> {
+  const callsByOnwardRoute = groupBy(calls, getOnwardRouteKey);
+  return groupBy(calls, (call) => {
+    const { line, direction } = callsByOnwardRoute.get(getOnwardRouteKey(call))?.[0] ?? call;
+    return JSON.stringify([line.id, direction.headsign, direction.stopIds.at(-1)]);
+  });
+}
+
+/** The last trip of one pattern is not the day's last shuttle while another pattern follows it. */
+function clearLastFlag(departure: Departure, index: number, departures: Departure[]): Departure {
+  const { trip } = departure;
+  const isFollowed =
+    trip?.isLast &&
+    departures.slice(index + 1).some((later) => later.trip?.serviceDate === trip.serviceDate);
+  return isFollowed ? { ...departure, trip: { ...trip, isLast: false } } : departure;
 }
 
 /**
@@ -28,10 +48,11 @@ export function getDepartureGroups(
   calls: readonly StopCall[],
   query: DepartureQuery,
 ): DepartureGroup[] {
-  return [...groupBy(calls, getDestinationKey)].map(([key, groupCalls]) => {
+  return [...groupByDestination(calls)].map(([key, groupCalls]) => {
     const departures = groupCalls
       .flatMap((call) => getDepartures(timetable, call, query))
       .sort(compareDepartures)
+      .map(clearLastFlag)
       .slice(0, query.limit);
     const { line, direction, stopIndex } = departures[0] ?? getElement(groupCalls, 0);
     return { key, line, direction, stopIndex, departures };

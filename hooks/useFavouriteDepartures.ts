@@ -1,11 +1,15 @@
 import {
   formatClockTime,
+  getCallStopId,
   getCountdown,
   getElement,
   getLeaveInMinutes,
-  getLineDepartures,
+  getStop,
+  getWalk,
   type Departure,
   type Line,
+  type Stop,
+  type StopCall,
   type Timetable,
   type Walk,
 } from '@tukki/transit';
@@ -15,6 +19,7 @@ import { capitalize, joinDetails } from '@/locales/text';
 import type { DepartureLabel } from '@/models/departureLabel';
 
 import { getDepartureGroups, type DepartureGroup } from './departureGroups';
+import { getFavouriteCalls } from './favouriteCalls';
 import { isAfterToday } from './lineService';
 import { useFormatter } from './useFormatter';
 import { useLiveState } from './useLiveState';
@@ -27,13 +32,14 @@ export interface FavouriteDestination {
   key: string;
   directionId: string;
   headsignText: string;
+  /** "From Village Main Gate". */
+  originText: string;
   label: DepartureLabel;
 }
 
 export interface FavouriteDepartures {
   line: Line;
-  /** "From Village Main Gate"; null when the line picks up nowhere. */
-  originText: string | null;
+
   /** The soonest first; empty when no departure is planned. */
   destinations: FavouriteDestination[];
   /** When to leave for the first destination, and its later departures. */
@@ -57,6 +63,7 @@ export function useFavouriteDepartures(
   const { position } = usePosition();
   const { live, nowMs } = useLiveState();
   const query = { nowMs, live, limit: DEPARTURE_COUNT };
+  const getCallStop = (call: StopCall): Stop => getStop(timetable, getCallStopId(call));
 
   /** Advises on the first departure that the rider can still walk to, if it is within the hour. */
   function getWalkAdvice(
@@ -98,21 +105,23 @@ export function useFavouriteDepartures(
   }
 
   return lines.map((line) => {
-    const boarding = getLineDepartures(timetable, line, { ...query, position });
-    const groups = getDepartureGroups(timetable, boarding?.calls ?? [], query)
+    const calls = getFavouriteCalls(timetable, line, { ...query, position });
+    const groups = getDepartureGroups(timetable, calls, query)
       .filter(({ departures }) => departures.length > 0)
       .sort((first, second) => getNextTimeMs(first) - getNextTimeMs(second))
       .slice(0, MAX_DESTINATION_COUNT);
+    const [nextGroup] = groups;
+    const walk = nextGroup && position ? getWalk(position, getCallStop(nextGroup)) : null;
     return {
       line,
-      originText: boarding && t('lines.from', { stop: formatter.getName(boarding.stop) }),
-      destinations: groups.map(({ key, direction, departures }) => ({
-        key,
-        directionId: direction.id,
-        headsignText: formatter.formatHeadsign(direction),
-        label: formatter.getDepartureLabel(getElement(departures, 0), nowMs),
+      destinations: groups.map((group) => ({
+        key: group.key,
+        directionId: group.direction.id,
+        headsignText: formatter.formatHeadsign(group.direction),
+        originText: t('lines.from', { stop: formatter.getName(getCallStop(group)) }),
+        label: formatter.getDepartureLabel(getElement(group.departures, 0), nowMs),
       })),
-      ...getAdvice(groups[0]?.departures ?? [], boarding?.walk ?? null),
+      ...getAdvice(nextGroup?.departures ?? [], walk),
     };
   });
 }

@@ -8,6 +8,7 @@ import {
   type Departure,
   type Direction,
   type Line,
+  type Stop,
   type StopCall,
   type Timetable,
 } from '@tukki/transit';
@@ -83,6 +84,13 @@ export function useLineRail(timetable: Timetable, line: Line, direction: Directi
     return { clockTime, day, plannedText, source, isLate, isLast };
   }
 
+  function getVenueText(stop: Stop): string | null {
+    const venue = stop.venueId === null ? undefined : timetable.venuesById.get(stop.venueId);
+    if (!venue) return null;
+    const name = formatter.getName(venue);
+    return name === formatter.getName(stop) ? t('lines.venue') : name;
+  }
+
   function createStopRow(call: StopCall): RailStop {
     const stop = getStop(timetable, getCallStopId(call));
     const departure = nextDepartures[call.stopIndex];
@@ -94,7 +102,7 @@ export function useLineRail(timetable: Timetable, line: Line, direction: Directi
       name: formatter.getName(stop),
       detail: joinDetails(
         walkingMinutes === null
-          ? stop.venueId !== null && t('lines.venue')
+          ? getVenueText(stop)
           : t('lines.nearest', { duration: formatter.formatDuration(walkingMinutes) }),
         isDropOffOnly(call) && t('lines.dropOffOnly'),
       ),

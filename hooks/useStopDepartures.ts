@@ -1,12 +1,4 @@
-import {
-  formatDateTime,
-  getBoardingCalls,
-  getElement,
-  getStop,
-  type Departure,
-  type Line,
-  type Timetable,
-} from '@tukki/transit';
+import { getBoardingCalls, getElement, getStop, type Line, type Timetable } from '@tukki/transit';
 import { useTranslation } from 'react-i18next';
 
 import { joinDetails } from '@/locales/text';
@@ -15,6 +7,7 @@ import type { RootStackParamList } from '@/models/navigation';
 
 import { getDepartureGroups, type DepartureGroup } from './departureGroups';
 import { isAfterToday } from './lineService';
+import { getDepartureParams } from './tracking/trackSetupParams';
 import { useFormatter } from './useFormatter';
 import { useLiveState } from './useLiveState';
 
@@ -56,20 +49,6 @@ export function useStopDepartures(timetable: Timetable, stopId: string): StopDes
     return isAfterToday(next, nowMs) ? t('lines.noMoreToday') : null;
   }
 
-  function getTrackSetup({
-    line,
-    direction,
-    stopIndex,
-    plannedTimeMs,
-    vehicle,
-  }: Departure): RootStackParamList['TrackSetup'] {
-    const trip =
-      plannedTimeMs === null
-        ? { vehicleId: vehicle?.vehicleId }
-        : { plannedDepartureAt: formatDateTime(plannedTimeMs) };
-    return { lineId: line.id, directionId: direction.id, stopId, stopIndex, ...trip };
-  }
-
   return groups.map((group) => ({
     key: group.key,
     line: group.line,
@@ -79,7 +58,7 @@ export function useStopDepartures(timetable: Timetable, stopId: string): StopDes
     spokenTitle: formatter.formatSpokenDirection(group),
     departures: group.departures.map((departure) => ({
       label: formatter.getDepartureLabel(departure, nowMs),
-      trackSetup: getTrackSetup(departure),
+      trackSetup: getDepartureParams(departure),
     })),
   }));
 }

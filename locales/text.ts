@@ -13,3 +13,8 @@ export function joinDetails(...parts: TextPart[]): string {
 export function joinSpoken(...parts: TextPart[]): string {
   return parts.filter(Boolean).join(', ');
 }
+
+/** Replaces spaces with no-break spaces, so that a number stays beside its unit. */
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}

@@ -1,7 +1,7 @@
 import type { MinuteRange, Walk } from '@tukki/transit';
 import type { TFunction } from 'i18next';
 
-import { joinDetails } from './text';
+import { joinDetails, preventWrapping } from './text';
 
 const METERS_PER_KILOMETER = 1000;
 const MINUTES_PER_HOUR = 60;
@@ -51,7 +51,7 @@ export function createUnitFormatter(t: TFunction): UnitFormatter {
   function formatLeaveIn(leaveInMinutes: number): string {
     if (leaveInMinutes < 0) return t('transit.tooLateToWalk');
     if (leaveInMinutes === 0) return t('transit.leaveNow');
-    return t('transit.leaveIn', { duration: formatDuration(leaveInMinutes) });
+    return t('transit.leaveIn', { duration: preventWrapping(formatDuration(leaveInMinutes)) });
   }
 
   return { formatDistance, formatDuration, formatDurationRange, formatWalk, formatLeaveIn };

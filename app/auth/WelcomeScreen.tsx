@@ -32,11 +32,11 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
       <FocusedStatusBar backgroundColour={colours.hero} />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={styles.brand}>
-          <Mascot size={isLargeText ? 104 : 184} />
+          <Mascot size={isLargeText ? 88 : 184} />
           <AppText role="heading" variant="display" colour="onHero" style={styles.name}>
             {t('common.appName')}
           </AppText>
-          <AppText colour="onHeroSecondary" align="center">
+          <AppText maxScale={1.2} colour="onHeroSecondary" align="center">
             {t('auth.tagline')}
           </AppText>
         </View>

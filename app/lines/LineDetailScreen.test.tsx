@@ -98,7 +98,7 @@ describe('the rail', () => {
     expect(getSpokenLabels(/^(Stop S|Earlier)/)).toEqual([
       'Stop S1, 10:20, Scheduled',
       'Stop S2, 10:30, Scheduled',
-      'Earlier shuttle · scheduled',
+      'Earlier shuttle',
       'Stop S3, 10:20, Scheduled',
     ]);
   });

@@ -19,6 +19,8 @@ import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { sortDirections } from '@/hooks/lineService';
+import { useFormatter } from '@/hooks/useFormatter';
+import { joinDetails } from '@/locales/text';
 import type { RootScreenProps } from '@/models/navigation';
 
 type LineDetailProps = RootScreenProps<'LineDetail'>;
@@ -29,6 +31,7 @@ function LineDetail({
   navigation,
 }: LineDetailProps & { timetable: Timetable }): ReactElement {
   const { t } = useTranslation();
+  const { formatHeadsign } = useFormatter();
   const { lineId, directionId } = route.params;
   const line = timetable.linesById.get(lineId);
   const directions = line ? sortDirections(timetable, line) : [];
@@ -39,6 +42,12 @@ function LineDetail({
     <Screen
       headerColour={line.colour}
       header={<LineNavigationBar line={line} />}
+      collapsedHeader={
+        <LineNavigationBar
+          line={line}
+          title={joinDetails(line.shortName, formatHeadsign(direction))}
+        />
+      }
       hero={
         <>
           <LineHeading timetable={timetable} line={line} />

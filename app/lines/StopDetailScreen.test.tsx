@@ -91,6 +91,26 @@ it('merges the stop patterns that share a destination', async () => {
   ]);
 });
 
+it('does not tag the last trip of a pattern while another one continues the same way', async () => {
+  phone.api.feed = createTestFeed([
+    {},
+    {
+      id: 'L1-short',
+      headsign: 'Arena (short)',
+      stopIds: ['S2', 'S3'],
+      services: [{ firstDeparture: '10:15', lastDeparture: '10:15' }],
+    },
+  ]);
+
+  await renderStop('S2');
+
+  expect(getSpokenLabels(DEPARTURE_PATTERN)).toEqual([
+    'Line L1 to Arena, in 10 minutes, scheduled',
+    'Line L1 to Arena (short), in 15 minutes, scheduled',
+    'Line L1 to Arena, in 30 minutes, scheduled',
+  ]);
+});
+
 it('names the last stop of two patterns that share only a headsign', async () => {
   phone.api.feed = createTestFeed([{}, { id: 'L1-short', stopIds: ['S1', 'S2'] }]);
 
@@ -133,7 +153,7 @@ it('keeps the scheduled times and offers Retry when the vehicles poll fails', as
 
   await renderStop('S2');
 
-  expect(screen.getByText('Live times can’t be updated')).toBeOnTheScreen();
+  expect(await screen.findByText('Live times can’t be updated')).toBeOnTheScreen();
   expect(getSpokenLabels(DEPARTURE_PATTERN)).toHaveLength(3);
 });
 

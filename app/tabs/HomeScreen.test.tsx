@@ -98,6 +98,28 @@ describe('a favourite line', () => {
     ]);
   });
 
+  it('includes the direction that leaves from the stop across the road', async () => {
+    phone.api.feed = createTestFeed(
+      [
+        {},
+        {
+          id: 'L1-in',
+          headsign: 'Village',
+          stopIds: ['S3', 'S4', 'S1'],
+          services: [{ firstDeparture: '07:05' }],
+        },
+      ],
+      { S1: [0], S2: [3000], S3: [6000], S4: [3000, 30] },
+    );
+    setPhonePosition(3000);
+
+    await renderHomeWithFavourite();
+
+    expect(getSpokenLabels(DEPARTURE_PATTERN)[1]).toBe(
+      'Line L1 to Village, in 15 minutes, scheduled, From Stop S4',
+    );
+  });
+
   it('gives the next departure and its day after the end of service', async () => {
     phone.api.feed = createTestFeed([{ services: [{}, { date: TOMORROW }] }]);
     jest.setSystemTime(parseEventTime('23:00'));

@@ -25,6 +25,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SPACING } from '@/constants/theme';
 import { useFavouriteLines } from '@/hooks/useFavouriteLines';
+import { useFeedRefreshControl } from '@/hooks/useFeedRefreshControl';
 
 function Home({ timetable }: { timetable: Timetable }): ReactElement {
   const { t } = useTranslation();
@@ -32,6 +33,7 @@ function Home({ timetable }: { timetable: Timetable }): ReactElement {
   const hasLines = timetable.lines.length > 0;
   const hasFavourites = favouriteLines.length > 0;
 
+  const refreshControlProps = useFeedRefreshControl();
   const listRef = useRef<FlashListRef<Line>>(null);
   const isMotionReduced = useReducedMotion();
   useScrollToTop(listRef);
@@ -68,6 +70,7 @@ function Home({ timetable }: { timetable: Timetable }): ReactElement {
   return (
     <Screen isScrollable={false}>
       <ScreenList
+        {...refreshControlProps}
         ref={listRef}
         data={otherLines}
         keyExtractor={({ id }) => id}

@@ -27,7 +27,7 @@ export function SignInCard(): ReactElement {
   return (
     <View style={[styles.card, { backgroundColor: colours.hero }]}>
       <View style={styles.heading}>
-        <AppText role="heading" variant="heading" colour="onHero">
+        <AppText role="heading" variant="heading" maxScale={1.3} colour="onHero">
           {t('auth.numberLabel')}
         </AppText>
         <AppText variant="caption" colour="onHeroSecondary">

@@ -34,11 +34,19 @@ export function FaqAnswer({ markdown }: { markdown: string }): ReactElement {
       mergeStyle={false}
       onLinkPress={(url) => OPENABLE_URL_PATTERN.test(url)}
       style={{
-        body: { gap: SPACING.sm },
+        // Each entry replaces the library's default, which has fixed sizes and light colours.
+        body: { gap: SPACING.md },
         strong: bold,
         heading1: bold,
         heading2: bold,
         heading3: bold,
+        heading4: bold,
+        heading5: bold,
+        heading6: bold,
+        paragraph: {},
+        table: {},
+        hr: { height: 1, backgroundColor: colours.border },
+        code_inline: bold,
         th: { flex: 1, ...bold },
         td: { flex: 1 },
         tr: { flexDirection: 'row', gap: SPACING.sm },

@@ -17,7 +17,6 @@ import { OtherDestinationRow } from './OtherDestinationRow';
 
 export const FavouriteCard = memoByValue(function FavouriteCard({
   line,
-  originText,
   destinations,
   adviceText,
   isWalkAdvice,
@@ -32,9 +31,9 @@ export const FavouriteCard = memoByValue(function FavouriteCard({
       <ListRow
         leading={<LineBadge line={line} size="large" />}
         title={next?.headsignText ?? line.name}
-        subtitle={originText}
+        subtitle={next?.originText}
         trailing={next && <Countdown label={next.label} />}
-        spokenLabel={joinSpoken(next?.label.spokenText ?? line.name, originText)}
+        spokenLabel={joinSpoken(next?.label.spokenText ?? line.name, next?.originText)}
         onPress={() => openLine(next?.directionId)}
       />
       <Divider />
@@ -48,6 +47,7 @@ export const FavouriteCard = memoByValue(function FavouriteCard({
         <OtherDestinationRow
           key={destination.key}
           destination={destination}
+          isOriginShown={destination.originText !== next?.originText}
           onPress={() => openLine(destination.directionId)}
         />
       ))}

@@ -7,28 +7,34 @@ import { IconLabel } from '@/components/ui/IconLabel';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import type { FavouriteDestination } from '@/hooks/useFavouriteDepartures';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { useTheme } from '@/hooks/useTheme';
+import { joinDetails, joinSpoken } from '@/locales/text';
 
 interface OtherDestinationRowProps {
   destination: FavouriteDestination;
+  isOriginShown: boolean;
   onPress: () => void;
 }
 
-/** The next departure of a favourite line towards another destination, from the same stop. */
+/** The next departure of a favourite line towards another destination. */
 export function OtherDestinationRow({
   destination,
+  isOriginShown,
   onPress,
 }: OtherDestinationRowProps): ReactElement {
   const { colours } = useTheme();
+  const isLargeText = useIsLargeText();
   const { day, value, unit, source, spokenText } = destination.label;
+  const originText = isOriginShown && destination.originText;
   return (
     <Touchable
-      label={spokenText}
+      label={joinSpoken(spokenText, originText)}
       onPress={onPress}
-      style={[styles.row, { backgroundColor: colours.surfaceMuted }]}
+      style={[styles.row, isLargeText && styles.stacked, { backgroundColor: colours.surfaceMuted }]}
     >
       <IconLabel icon="swap-horizontal" colour="text" style={styles.headsign}>
-        {destination.headsignText}
+        {joinDetails(destination.headsignText, originText)}
       </IconLabel>
       <View style={styles.time}>
         <AppText variant="label" colour={source === 'live' ? 'live' : 'text'}>
@@ -44,17 +50,15 @@ const styles = StyleSheet.create({
   row: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   headsign: { flexShrink: 1 },
   time: {
-    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -25,8 +25,11 @@ export function NoticeCard({ timetable, notice }: NoticeCardProps): ReactElement
   const { locale, formatDate } = useFormatter();
   const nowMs = useNow();
   const lines = notice.lineIds.flatMap((lineId) => timetable.linesById.get(lineId) ?? []);
-  const endMs = Date.parse(notice.validUntil);
-  const time = formatClockTime(endMs);
+  const validUntilMs = Date.parse(notice.validUntil);
+  // Midnight belongs to the day that it ends.
+  const lastValidMs = validUntilMs - 1;
+  const clockTime = formatClockTime(validUntilMs);
+  const time = clockTime === '00:00' ? t('notices.midnight') : clockTime;
 
   return (
     <Card isPadded style={styles.card}>
@@ -47,9 +50,9 @@ export function NoticeCard({ timetable, notice }: NoticeCardProps): ReactElement
       </View>
       <AppText>{notice[`text_${locale}`]}</AppText>
       <IconLabel icon="time-outline">
-        {getDayOffset(endMs, nowMs) === 0
+        {getDayOffset(lastValidMs, nowMs) === 0
           ? t('notices.untilTime', { time })
-          : t('notices.untilDate', { date: formatDate(endMs), time })}
+          : t('notices.untilDate', { date: formatDate(lastValidMs), time })}
       </IconLabel>
     </Card>
   );

@@ -48,7 +48,7 @@ export function ServiceSummaryCard({
           aria-label={joinSpoken(label, value)}
           style={[styles.figure, isLargeText && styles.wideFigure]}
         >
-          <AppText variant="caption" colour="textSecondary">
+          <AppText variant="caption" maxScale={1.6} colour="textSecondary">
             {label}
           </AppText>
           <AppText variant="button">{value}</AppText>
@@ -59,7 +59,7 @@ export function ServiceSummaryCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, padding: SPACING.md },
-  figure: { flexGrow: 1, alignItems: 'center' },
+  card: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, padding: SPACING.md },
+  figure: { flexGrow: 1, alignItems: 'center', paddingHorizontal: SPACING.xs },
   wideFigure: { minWidth: '45%' },
 });

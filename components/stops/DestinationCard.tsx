@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
   heading: { paddingHorizontal: SPACING.md },
   tiles: { gap: 6, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
   row: { flexDirection: 'row' },
-  tile: { paddingVertical: SPACING.sm, borderRadius: RADII.tile },
+  tile: { paddingHorizontal: 2, paddingVertical: SPACING.sm, borderRadius: RADII.tile },
   rowTile: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Tag } from '@/components/ui/Tag';
+import { SPACING } from '@/constants/theme';
 import { useIsLargeText, useTextStyle } from '@/hooks/useFontScale';
 import type { DepartureLabel } from '@/models/departureLabel';
 
@@ -29,7 +30,7 @@ export function Countdown({ label, align, hasPlannedTime }: CountdownProps): Rea
     <View style={{ alignItems: align ?? (isLargeText ? 'flex-start' : 'flex-end') }}>
       <AppText variant="countdown" colour={colour}>
         {unit === null ? (
-          <AppText variant={isWord ? 'section' : 'heading'} colour={colour} style={{ lineHeight }}>
+          <AppText variant={isWord ? 'button' : 'heading'} colour={colour} style={{ lineHeight }}>
             {value}
           </AppText>
         ) : (
@@ -61,5 +62,5 @@ export function Countdown({ label, align, hasPlannedTime }: CountdownProps): Rea
 }
 
 const styles = StyleSheet.create({
-  lastTag: { maxWidth: '100%', marginTop: 2 },
+  lastTag: { maxWidth: '100%', marginTop: SPACING.xs },
 });

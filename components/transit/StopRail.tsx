@@ -69,7 +69,9 @@ export function StopRailRow({
   const content = (
     <>
       <Rail {...railProps} />
-      <View style={[styles.content, isLargeText && styles.stackedContent]}>
+      <View
+        style={[styles.content, isBus && styles.busContent, isLargeText && styles.stackedContent]}
+      >
         <View style={!isLargeText && styles.text}>
           <AppText variant={isBus ? 'caption' : 'row'} colour={isBus ? 'textSecondary' : 'text'}>
             {title}
@@ -89,7 +91,12 @@ export function StopRailRow({
       {content}
     </Touchable>
   ) : (
-    <View accessible role="group" aria-label={spokenLabel} style={styles.row}>
+    <View
+      accessible
+      role="group"
+      aria-label={spokenLabel}
+      style={[styles.row, isBus && styles.compactRow]}
+    >
       {content}
     </View>
   );
@@ -97,6 +104,7 @@ export function StopRailRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 48, flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  compactRow: { minHeight: 0 },
   rail: { width: 28, alignItems: 'center' },
   track: { flex: 1, width: 4 },
   marker: {
@@ -116,6 +124,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
+  busContent: { paddingVertical: SPACING.xs },
   stackedContent: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   text: { flex: 1 },
 });

@@ -5,6 +5,9 @@ import { MIN_TOUCH_SIZE, type TextVariant } from '@/constants/theme';
 import { useTextStyle } from '@/hooks/useFontScale';
 import { useTheme } from '@/hooks/useTheme';
 
+/** A single line cannot wrap, so larger text would hide the placeholder. */
+const MAX_FONT_SCALE = 1.5;
+
 interface AppTextInputProps extends ComponentPropsWithRef<typeof TextInput> {
   label: string;
   variant?: TextVariant;
@@ -19,7 +22,7 @@ export function AppTextInput({
 }: AppTextInputProps): ReactElement {
   const { colours } = useTheme();
   // A line height misaligns the text of a single-line input on iOS.
-  const { fontFamily, fontSize } = useTextStyle(variant);
+  const { fontFamily, fontSize } = useTextStyle(variant, MAX_FONT_SCALE);
   return (
     <TextInput
       aria-label={label}

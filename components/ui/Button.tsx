@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.sm,
     borderWidth: 2,
     borderRadius: RADII.round,

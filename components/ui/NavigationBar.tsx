@@ -10,12 +10,19 @@ import { IconButton, type IconButtonProps } from './IconButton';
 
 interface NavigationBarProps {
   title?: string;
+  /** Replaces the text colour of the title on a coloured header. */
+  titleColour?: string;
   trailing?: ReactNode;
   /** Overrides for the back button, such as its icon or its variant on a coloured header. */
   backButton?: Partial<IconButtonProps>;
 }
 
-export function NavigationBar({ title, trailing, backButton }: NavigationBarProps): ReactElement {
+export function NavigationBar({
+  title,
+  titleColour,
+  trailing,
+  backButton,
+}: NavigationBarProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -27,7 +34,14 @@ export function NavigationBar({ title, trailing, backButton }: NavigationBarProp
         {...backButton}
       />
       {title ? (
-        <AppText role="heading" variant="button" align="center" style={styles.title}>
+        <AppText
+          role="heading"
+          variant="button"
+          align="center"
+          maxScale={1.2}
+          numberOfLines={2}
+          style={[styles.title, titleColour ? { color: titleColour } : null]}
+        >
           {title}
         </AppText>
       ) : null}

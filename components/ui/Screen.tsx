@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,9 +11,14 @@ import { FocusedStatusBar } from './FocusedStatusBar';
 /** How far the hero's colour extends above it, to cover the gap of an iOS overscroll. */
 const OVERSCROLL_HEIGHT = 1000;
 
+/** The scroll offset at which the first row of a hero is out of sight. */
+const COLLAPSE_OFFSET = 48;
+
 interface ScreenProps {
   /** Fixed below the status bar: a `NavigationBar`, a `ScreenTitle`, a `SearchField`. */
   header?: ReactNode;
+  /** Replaces `header` once the hero has scrolled away. */
+  collapsedHeader?: ReactNode;
   /** Colours the status bar area, the header and the hero. */
   headerColour?: string;
   /** Continues the header with rounded corners, and scrolls with the content. */
@@ -27,6 +32,7 @@ interface ScreenProps {
 
 export function Screen({
   header,
+  collapsedHeader,
   headerColour,
   hero,
   action,
@@ -36,6 +42,7 @@ export function Screen({
   const { colours } = useTheme();
   const { top: topInset } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const [isCollapsed, setIsCollapsed] = useState(false);
   const backgroundColor = headerColour ?? colours.background;
 
   return (
@@ -45,10 +52,18 @@ export function Screen({
     >
       <FocusedStatusBar backgroundColour={backgroundColor} />
       <View style={{ paddingTop: topInset, backgroundColor }}>
-        {header ? <View style={styles.header}>{header}</View> : null}
+        {header ? (
+          <View style={styles.header}>{isCollapsed ? collapsedHeader : header}</View>
+        ) : null}
       </View>
       {isScrollable ? (
         <ScrollView
+          onScroll={
+            collapsedHeader
+              ? ({ nativeEvent }) => setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
+              : undefined
+          }
+          scrollEventThrottle={16}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.scrollContent,

@@ -1,3 +1,4 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -72,7 +73,8 @@ export function Sheet({
               {children}
             </ScrollView>
           ) : (
-            children
+            // A sheet covers the tab bar, so its list needs the bottom inset on a tab screen too.
+            <BottomTabBarHeightContext value={undefined}>{children}</BottomTabBarHeightContext>
           )}
         </View>
       </KeyboardAvoidingView>

@@ -1,6 +1,6 @@
 import { expect, test } from '../harness/fixtures';
 import { reportBus } from '../steps/buses';
-import { goBack, pressButton, searchNetwork } from '../steps/controls';
+import { goBack, pressButton, scrollToHeading, searchNetwork } from '../steps/controls';
 
 const SALY_HINTERLAND = { lat: 14.55, lon: -16.85 };
 
@@ -19,6 +19,7 @@ test('home', async ({ app, server, page, capture }) => {
   await goBack(page, app);
   await app.refresh();
   await expect(page.getByText(app.t('transit.live')).first()).toBeVisible();
+  await scrollToHeading(page, app.t('home.title'));
   await capture('home');
 
   await app.setDevice({ position: SALY_HINTERLAND });

@@ -1,5 +1,6 @@
 import { expect, test } from '../harness/fixtures';
 import { goBack, pressButton, scrollToHeading } from '../steps/controls';
+import { replaceFeed } from '../steps/feed';
 
 test('FAQ and notices', async ({ app, page, capture }) => {
   await app.open();
@@ -20,6 +21,10 @@ test('FAQ and notices', async ({ app, page, capture }) => {
   await goBack(page, app);
   await pressButton(page, /^(Roadworks|Travaux)/);
   await capture('notices');
+
+  await replaceFeed(page, app, { notices: [] });
+  await expect(page.getByText(app.t('notices.emptyTitle'))).toBeVisible();
+  await capture('notices-empty');
 });
 
 test('settings', async ({ app, page, capture }) => {

@@ -44,7 +44,7 @@ export const lines = {
   venue: 'Venue',
   venues: 'Venues served',
   dropOffOnly: 'Drop-off only',
-  earlierBus: 'Earlier shuttle · scheduled',
+  earlierBus: 'Earlier shuttle',
   loop: 'Loop',
   busWaiting: 'Bus waiting to leave',
   trackBus: 'Track this bus',

@@ -2,7 +2,7 @@ import type { faq as english } from '../en/faq';
 
 export const faq: typeof english = {
   title: 'Questions fréquentes',
-  search: 'Rechercher une question',
+  search: 'Rechercher un mot',
   categories: {
     shuttles: 'Navettes',
     alerts: 'Alertes',

@@ -46,7 +46,7 @@ export const lines: typeof english = {
   venue: 'Site',
   venues: 'Sites desservis',
   dropOffOnly: 'Descente uniquement',
-  earlierBus: 'Navette précédente · horaire prévu',
+  earlierBus: 'Navette précédente',
   loop: 'Boucle',
   busWaiting: 'Navette au départ',
   trackBus: 'Suivre cette navette',
