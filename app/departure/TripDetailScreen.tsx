@@ -1,13 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  type Departure,
-  formatDateTime,
-  getCallStopId,
-  getElement,
-  type JourneyReference,
-  resolveJourney,
-  type Timetable,
-} from '@tukki/transit';
+import { getElement, type JourneyReference, resolveJourney, type Timetable } from '@tukki/transit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,22 +14,10 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen } from '@/components/ui/Screen';
+import { getDepartureParams } from '@/hooks/tracking/trackSetupParams';
 import { useLiveState } from '@/hooks/useLiveState';
 import { useTheme } from '@/hooks/useTheme';
-import type { RootScreenProps, RootStackParamList } from '@/models/navigation';
-
-function getTrackSetupParams(departure: Departure): RootStackParamList['TrackSetup'] {
-  const { line, direction, stopIndex, plannedTimeMs, vehicle } = departure;
-  return {
-    lineId: line.id,
-    directionId: direction.id,
-    stopId: getCallStopId(departure),
-    stopIndex,
-    ...(plannedTimeMs === null
-      ? { vehicleId: vehicle?.vehicleId }
-      : { plannedDepartureAt: formatDateTime(plannedTimeMs) }),
-  };
-}
+import type { RootScreenProps } from '@/models/navigation';
 
 interface TripDetailProps {
   timetable: Timetable;
@@ -72,7 +52,7 @@ function TripDetail({ timetable, reference }: TripDetailProps): ReactElement {
     <Button
       icon="notifications"
       label={t('departure.trip.track', { name: nextDeparture.line.shortName })}
-      onPress={() => navigation.navigate('TrackSetup', getTrackSetupParams(nextDeparture))}
+      onPress={() => navigation.navigate('TrackSetup', getDepartureParams(nextDeparture))}
     />
   ) : (
     <Button variant="outline" {...backAction} />

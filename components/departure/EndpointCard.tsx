@@ -40,10 +40,10 @@ function FieldRow({ field, value, isNearest, onPress }: FieldRowProps): ReactEle
     >
       <Icon {...FIELD_ICONS[field]} />
       <View style={styles.fill}>
-        <AppText variant="caption" colour="textSecondary">
+        <AppText variant="caption" maxScale={1.4} colour="textSecondary">
           {joinDetails(fieldName, qualifier)}
         </AppText>
-        <AppText variant="row" colour={value ? 'text' : 'primary'}>
+        <AppText variant="row" maxScale={1.6} colour={value ? 'text' : 'primary'}>
           {name}
         </AppText>
       </View>

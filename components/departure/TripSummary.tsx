@@ -41,7 +41,7 @@ export function TripSummary({ timetable, journey, nowMs }: TripSummaryProps): Re
           ? `${formatClockTime(departure.timeMs)} – ${arrivalTime}`
           : arrivalTime && t('departure.trip.arrival', { time: arrivalTime })}
       </AppText>
-      <AppText colour="onHeroSecondary">
+      <AppText maxScale={1.5} colour="onHeroSecondary">
         {joinDetails(
           capitalize(formatDay(dayMs, nowMs)),
           departure &&

@@ -12,14 +12,52 @@ import { useMapColours } from '@/hooks/map/useMapColours';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 
-import { MAP_LAYERS, MARKER_MAX_FONT_SCALE } from './layers';
+import { MAP_LAYERS, MAP_MAX_FONT_SCALE } from './layers';
 
 /** The `navigate` glyph points north-east. */
 const ARROW_GLYPH_DEGREES = 45;
 
+function BusPill({ line, headingDegrees }: MapBus): ReactElement {
+  const { markerOutline } = useMapColours();
+  const color = getTextColour(line.colour);
+  return (
+    <View style={[styles.pill, { backgroundColor: line.colour, borderColor: markerOutline }]}>
+      <Icon name="bus" size={14} style={{ color }} />
+      <AppText
+        variant="label"
+        maxScale={MAP_MAX_FONT_SCALE}
+        numberOfLines={1}
+        style={[styles.name, { color }]}
+      >
+        {line.shortName}
+      </AppText>
+      {headingDegrees !== null && (
+        <View style={{ transform: [{ rotate: `${headingDegrees - ARROW_GLYPH_DEGREES}deg` }] }}>
+          <Icon name="navigate" size={12} style={{ color }} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function BusDot({ line }: MapBus): ReactElement {
+  const { markerOutline } = useMapColours();
+  return (
+    <View
+      style={[
+        styles.pill,
+        styles.dot,
+        { backgroundColor: line.colour, borderColor: markerOutline },
+      ]}
+    >
+      <Icon name="bus" size={12} style={{ color: getTextColour(line.colour) }} />
+    </View>
+  );
+}
+
 interface BusMarkerProps {
   bus: MapBus;
-  /** Leaves out the line's name and goes under the stops, for a map that is zoomed out. */
+  /** Leaves out the line's name and the heading, for a map that is zoomed out. */
   isCompact?: boolean;
   onPress?: (bus: MapBus) => void;
 }
@@ -32,45 +70,17 @@ export const BusMarker = memoByValue(function BusMarker({
   const { t } = useTranslation();
   const { Marker } = useServices().map;
   const { formatSpokenDirection } = useFormatter();
-  const { markerOutline } = useMapColours();
-  const { line, position, headingDegrees } = bus;
-  const color = getTextColour(line.colour);
+  // Buses gather at a terminus, and would hide it for as long as they wait.
+  const isBelowStops = isCompact || bus.stopIndex === 0;
 
   return (
     <Marker
-      position={position}
-      zIndex={isCompact ? MAP_LAYERS.compactBus : MAP_LAYERS.bus}
+      position={bus.position}
+      zIndex={isBelowStops ? MAP_LAYERS.loweredBus : MAP_LAYERS.bus}
       accessibilityLabel={t('map.bus', { direction: formatSpokenDirection(bus) })}
       onPress={onPress && (() => onPress(bus))}
     >
-      <View style={styles.frame}>
-        <View
-          style={[
-            styles.pill,
-            isCompact && styles.compact,
-            { backgroundColor: line.colour, borderColor: markerOutline },
-          ]}
-        >
-          {(!isCompact || headingDegrees === null) && (
-            <Icon name="bus" size={isCompact ? 11 : 14} style={{ color }} />
-          )}
-          {!isCompact && (
-            <AppText
-              variant="label"
-              maxScale={MARKER_MAX_FONT_SCALE}
-              numberOfLines={1}
-              style={[styles.name, { color }]}
-            >
-              {line.shortName}
-            </AppText>
-          )}
-          {headingDegrees !== null && (
-            <View style={{ transform: [{ rotate: `${headingDegrees - ARROW_GLYPH_DEGREES}deg` }] }}>
-              <Icon name="navigate" size={12} style={{ color }} />
-            </View>
-          )}
-        </View>
-      </View>
+      <View style={styles.frame}>{isCompact ? <BusDot {...bus} /> : <BusPill {...bus} />}</View>
     </Marker>
   );
 });
@@ -93,6 +103,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADII.round,
   },
-  compact: { width: 22, height: 22, paddingHorizontal: 0 },
+  dot: { width: 24, height: 24, paddingHorizontal: 0 },
   name: { maxWidth: 72 },
 });

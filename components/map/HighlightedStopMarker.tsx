@@ -8,7 +8,7 @@ import { RADII, SPACING } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 
-import { MAP_LAYERS, MARKER_MAX_FONT_SCALE } from './layers';
+import { MAP_LAYERS, MAP_MAX_FONT_SCALE } from './layers';
 
 const CALLOUT_HEIGHT = 28;
 
@@ -41,7 +41,7 @@ export const HighlightedStopMarker = memo(function HighlightedStopMarker({
         {walkText !== undefined && (
           <View style={[styles.callout, { backgroundColor: isDark ? colours.text : colours.hero }]}>
             <Icon name="walk" size={15} colour={foreground} />
-            <AppText variant="label" colour={foreground} maxScale={MARKER_MAX_FONT_SCALE}>
+            <AppText variant="label" colour={foreground} maxScale={MAP_MAX_FONT_SCALE}>
               {walkText}
             </AppText>
           </View>

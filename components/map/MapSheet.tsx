@@ -5,14 +5,18 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Touchable } from '@/components/ui/Touchable';
 import { FLOATING_SHADOW, RADII, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { useTheme } from '@/hooks/useTheme';
+
+import { createHeightListener } from './heightListener';
 
 const DRAG_THRESHOLD_POINTS = 12;
 
 interface MapSheetProps {
-  /** Stays in view, and can be dragged to expand or collapse the sheet. */
+  /** Can be dragged to expand or collapse the sheet. With large text it scrolls instead. */
   header?: ReactNode;
-  isExpandable: boolean;
+  /** True when `children` shows more once the sheet is expanded. */
+  hasMoreContent: boolean;
   onCollapsedHeightChange: (height: number) => void;
   children: (isExpanded: boolean) => ReactNode;
 }
@@ -20,13 +24,15 @@ interface MapSheetProps {
 /** The panel over the bottom of the map. */
 export function MapSheet({
   header,
-  isExpandable,
+  hasMoreContent,
   onCollapsedHeightChange,
   children,
 }: MapSheetProps): ReactElement {
   const { t } = useTranslation();
   const { colours } = useTheme();
   const [isExpansionRequested, setIsExpansionRequested] = useState(false);
+  const isLargeText = useIsLargeText();
+  const isExpandable = hasMoreContent || isLargeText;
   const isExpanded = isExpandable && isExpansionRequested;
   const dragGesture = Gesture.Pan()
     .enabled(isExpandable)
@@ -40,16 +46,15 @@ export function MapSheet({
         styles.sheet,
         { maxHeight: isExpanded ? '80%' : '50%', backgroundColor: colours.surface },
       ]}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A hidden tab reports no height.
-        if (!isExpanded && layout.height > 0) onCollapsedHeightChange(Math.round(layout.height));
-      }}
+      onLayout={createHeightListener((height) => {
+        if (!isExpanded) onCollapsedHeightChange(height);
+      })}
     >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={!isExpandable && styles.withoutHandle}>
           {isExpandable && (
             <Touchable
-              label={t(isExpanded ? 'map.showFewer' : 'map.showMore')}
+              label={t(isExpanded ? 'map.collapse' : 'map.expand')}
               aria-expanded={isExpanded}
               hitSlop={{ top: 10, bottom: 10 }}
               onPress={() => setIsExpansionRequested(!isExpanded)}
@@ -58,10 +63,11 @@ export function MapSheet({
               <View style={[styles.handle, { backgroundColor: colours.textSecondary }]} />
             </Touchable>
           )}
-          <View style={styles.header}>{header}</View>
+          {!isLargeText && <View style={styles.header}>{header}</View>}
         </View>
       </GestureDetector>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {isLargeText && header}
         {children(isExpanded)}
       </ScrollView>
     </View>

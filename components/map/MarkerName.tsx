@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useMapColours } from '@/hooks/map/useMapColours';
 
-import { MARKER_MAX_FONT_SCALE } from './layers';
+import { MAP_MAX_FONT_SCALE } from './layers';
 
 export const MARKER_NAME_HEIGHT = 22;
 
@@ -14,7 +14,7 @@ export function MarkerName({ name }: { name: string }): ReactElement {
   return (
     <View style={styles.frame}>
       <View style={[styles.plate, { backgroundColor: namePlate }]}>
-        <AppText variant="tag" maxScale={MARKER_MAX_FONT_SCALE} numberOfLines={1}>
+        <AppText variant="tag" maxScale={MAP_MAX_FONT_SCALE} numberOfLines={1}>
           {name}
         </AppText>
       </View>

@@ -97,7 +97,7 @@ export function NearestStopSheet({
 
   return (
     <MapSheet
-      isExpandable={departures.length > featuredDepartures.length}
+      hasMoreContent={departures.length > featuredDepartures.length}
       onCollapsedHeightChange={onCollapsedHeightChange}
       header={walk && <NearestStopHeader walk={walk} line={line} />}
     >

@@ -19,6 +19,8 @@ import { StopMarker } from './StopMarker';
 
 /** Markers are mounted over an area this much larger than the viewport, ready for a pan. */
 const OVERSCAN_FACTOR = 1.6;
+/** Beyond this scale the walk's callout would cover the stops around it. */
+const MAX_CALLOUT_METERS_PER_POINT = 10;
 const COMPACT_BUS_METERS_PER_POINT = 24;
 
 interface NetworkLayersProps {
@@ -86,7 +88,7 @@ export function NetworkLayers({
           key={nearestStop.id}
           stop={nearestStop}
           spokenLabel={joinSpoken(t('map.nearestStop'), getName(nearestStop), formatWalk(walk))}
-          walkText={formatWalk(walk)}
+          walkText={metersPerPoint < MAX_CALLOUT_METERS_PER_POINT ? formatWalk(walk) : undefined}
           onPress={onStopsPress}
         />
       )}

@@ -12,8 +12,11 @@ import type { MapBus } from '@/hooks/map/mapBuses';
 import { useMapCamera } from '@/hooks/map/useMapCamera';
 import { useMapColours } from '@/hooks/map/useMapColours';
 import { useMapNetwork } from '@/hooks/map/useMapNetwork';
+import { FontScaleContext, useFontScale } from '@/hooks/useFontScale';
 import { usePosition } from '@/hooks/usePosition';
 
+import { createHeightListener } from './heightListener';
+import { MAP_MAX_FONT_SCALE } from './layers';
 import { LineFilter } from './LineFilter';
 import { MapListSheet } from './MapListSheet';
 import { MapStatusBanner } from './MapStatusBanner';
@@ -27,8 +30,10 @@ export function NetworkMap({ timetable }: { timetable: Timetable }): ReactElemen
   const navigation = useNavigation();
   const { land } = useMapColours();
   const filterTop = useSafeAreaInsets().top + SPACING.sm;
+  const overlayFontScale = Math.min(useFontScale(), MAP_MAX_FONT_SCALE);
   const { position } = usePosition();
   const [lineId, setLineId] = useState<string | null>(null);
+  const [topHeight, setTopHeight] = useState(filterTop + MIN_TOUCH_SIZE);
   const [sheetHeight, setSheetHeight] = useState(0);
   const [isListOpen, setIsListOpen] = useState(false);
   const line = (lineId !== null && timetable.linesById.get(lineId)) || null;
@@ -36,7 +41,7 @@ export function NetworkMap({ timetable }: { timetable: Timetable }): ReactElemen
   const { bounds, viewport, followSubject, zoomToStops, onViewportChange } = useMapCamera(
     network,
     position,
-    sheetHeight,
+    topHeight + sheetHeight,
   );
 
   const openStops = useCallback(
@@ -61,7 +66,7 @@ export function NetworkMap({ timetable }: { timetable: Timetable }): ReactElemen
       <FocusedStatusBar backgroundColour={land} />
       <ThemedMap
         bounds={bounds}
-        padding={{ top: filterTop + MIN_TOUCH_SIZE, bottom: sheetHeight }}
+        padding={{ top: topHeight, bottom: sheetHeight }}
         isInteractive
         onViewportChange={onViewportChange}
       >
@@ -73,16 +78,21 @@ export function NetworkMap({ timetable }: { timetable: Timetable }): ReactElemen
           onBusPress={openBus}
         />
       </ThemedMap>
-      <View style={[styles.topControls, { paddingTop: filterTop }]}>
-        <LineFilter
-          lines={timetable.lines}
-          selectedLine={line}
-          onChange={(nextLineId) => {
-            setLineId(nextLineId);
-            followSubject(nextLineId === null ? 'rider' : 'line');
-          }}
-        />
-        <MapStatusBanner network={network} />
+      <View
+        style={[styles.topControls, { paddingTop: filterTop }]}
+        onLayout={createHeightListener(setTopHeight)}
+      >
+        <FontScaleContext value={overlayFontScale}>
+          <LineFilter
+            lines={timetable.lines}
+            selectedLine={line}
+            onChange={(nextLineId) => {
+              setLineId(nextLineId);
+              followSubject(nextLineId === null ? 'rider' : 'line');
+            }}
+          />
+          <MapStatusBanner network={network} />
+        </FontScaleContext>
       </View>
       <View style={[styles.sideControls, { bottom: sheetHeight + SPACING.lg }]}>
         <IconButton

@@ -28,7 +28,7 @@ interface RouteMapProps extends StopCall {
   position: Coordinates | null;
 }
 
-/** A fixed map of one direction, framed on the rider's stop and the bus. It fills its parent. */
+/** A fixed map of one direction, framed on the stop, the bus and the rider. It fills its parent. */
 export function RouteMap({ timetable, vehicle, position, ...call }: RouteMapProps): ReactElement {
   const { t } = useTranslation();
   const { getName } = useFormatter();
@@ -37,9 +37,11 @@ export function RouteMap({ timetable, vehicle, position, ...call }: RouteMapProp
   const stop = getStop(timetable, getCallStopId(call));
   const bus = vehicle && createMapBus(timetable, vehicle, nowMs);
   const framedVehicle = bus && vehicle;
+  const riderPosition =
+    position && getWalk(position, stop).walkingMinutes !== null ? position : null;
   const bounds = useMemo(
-    () => fitBounds(framedVehicle ? [stop, framedVehicle] : [stop]),
-    [stop, framedVehicle],
+    () => fitBounds([stop, framedVehicle, riderPosition].filter((point) => point !== null)),
+    [stop, framedVehicle, riderPosition],
   );
   const directions = useMemo(() => [direction], [direction]);
   const otherStops = [...new Set(direction.stopIds)]
@@ -52,9 +54,7 @@ export function RouteMap({ timetable, vehicle, position, ...call }: RouteMapProp
       {otherStops.map((other) => (
         <StopMarker key={other.id} anchor={other} stops={[other]} hasRoomForLabel={false} />
       ))}
-      {position && getWalk(position, stop).walkingMinutes !== null && (
-        <RiderPosition position={position} destination={stop} />
-      )}
+      {riderPosition && <RiderPosition position={riderPosition} destination={stop} />}
       {bus && <BusMarker key={bus.vehicleId} bus={bus} />}
       <HighlightedStopMarker stop={stop} spokenLabel={t('map.stop', { name: getName(stop) })} />
     </ThemedMap>

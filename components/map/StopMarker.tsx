@@ -11,7 +11,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 
-import { MAP_LAYERS, MARKER_MAX_FONT_SCALE } from './layers';
+import { MAP_LAYERS, MAP_MAX_FONT_SCALE } from './layers';
 import { MARKER_NAME_HEIGHT, MarkerName } from './MarkerName';
 
 interface StopMarkerProps extends StopCluster {
@@ -50,7 +50,7 @@ export const StopMarker = memoByValue(function StopMarker({
           ]}
         >
           {isCluster && (
-            <AppText variant="tag" maxScale={MARKER_MAX_FONT_SCALE}>
+            <AppText variant="tag" maxScale={MAP_MAX_FONT_SCALE}>
               {stops.length}
             </AppText>
           )}

@@ -4,12 +4,12 @@ export const MAP_LAYERS = {
   route: 2,
   raisedRoute: 3,
   walk: 4,
-  compactBus: 5,
+  loweredBus: 5,
   stop: 6,
-  riderPosition: 7,
-  bus: 8,
-  highlightedStop: 9,
+  highlightedStop: 7,
+  riderPosition: 8,
+  bus: 9,
 } as const;
 
-/** Marker text grows less than other text, or markers would hide the map. */
-export const MARKER_MAX_FONT_SCALE = 1.2;
+/** Text over the map grows less than other text, or it would hide the map. */
+export const MAP_MAX_FONT_SCALE = 1.2;

@@ -42,7 +42,12 @@ export function SchematicMarker({
       ]}
     >
       {onPress ? (
-        <Pressable role="button" aria-label={accessibilityLabel} onPress={onPress}>
+        <Pressable
+          testID="map-marker"
+          role="button"
+          aria-label={accessibilityLabel}
+          onPress={onPress}
+        >
           {children}
         </Pressable>
       ) : (

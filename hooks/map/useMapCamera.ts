@@ -6,7 +6,8 @@ import { fitBounds } from '@/services/mapBounds';
 
 import type { MapNetwork } from './useMapNetwork';
 
-const RIDER_MIN_SPAN_METERS = 1500;
+const RIDER_MIN_SPAN_METERS = 1300;
+const BUTTON_MARGIN_RATIO = 0.2;
 const CLUSTER_MIN_SPAN_METERS = 120;
 
 /** What the camera keeps in view: the rider or else the venues, the filtered line, or nothing. */
@@ -21,17 +22,23 @@ interface MapCamera {
   onViewportChange: (viewport: MapViewport) => void;
 }
 
+/** Leaves room below `stops` for the buttons that float over the map. */
+function fitStops(stops: Stop[]): MapBounds {
+  const bounds = fitBounds(stops);
+  return { ...bounds, south: bounds.south - (bounds.north - bounds.south) * BUTTON_MARGIN_RATIO };
+}
+
 function getSubjectBounds(
   subject: CameraSubject,
   { timetable, stops, walk }: MapNetwork,
   position: Coordinates | null,
 ): MapBounds {
-  if (subject === 'line') return fitBounds(stops);
+  if (subject === 'line') return fitStops(stops);
   if (position && walk && walk.walkingMinutes !== null) {
     return fitBounds([position, walk.stop], RIDER_MIN_SPAN_METERS);
   }
   const venueStops = timetable.stops.filter(({ venueId }) => venueId !== null);
-  return fitBounds(venueStops.length > 0 ? venueStops : timetable.stops);
+  return fitStops(venueStops.length > 0 ? venueStops : timetable.stops);
 }
 
 /**

@@ -15,7 +15,7 @@ export const departure = {
     confirm: { leave_at: 'Leave {{atTime}}', arrive_by: 'Arrive by {{time}}' },
   },
   picker: {
-    search: 'Search a stop or venue',
+    search: 'Stop or venue',
     noMatch: 'No stop or venue by that name',
     noMatchMessage: 'Try one word of it, in French or English.',
   },

@@ -17,7 +17,7 @@ export const departure: typeof english = {
     confirm: { leave_at: 'Partir {{atTime}}', arrive_by: 'Arriver {{atTime}}' },
   },
   picker: {
-    search: 'Chercher un arrêt ou un site',
+    search: 'Arrêt ou site',
     noMatch: 'Aucun arrêt ni site de ce nom',
     noMatchMessage: 'Essayez un seul mot, en français ou en anglais.',
   },
