@@ -3,7 +3,6 @@ import { mkdtempSync, readFileSync, rmSync, statSync, writeFileSync } from 'node
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const PLATFORMS = ['ios', 'android'] as const;
 
 /** app.config.ts refuses a release without these. The bundles are measured and never shipped. */
@@ -29,7 +28,7 @@ function readBundle(outputDirectory: string, platform: BundleSummary['platform']
 
 /**
  * Exports the production entry for both platforms. As in a store build, the debug information goes
- * to a source map instead of the bytecode.
+ * to a source map instead of the bytecode. The working directory must be the repository root.
  */
 export function exportBundles({ isBytecode }: { isBytecode: boolean }): BundleSummary[] {
   const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'tukki-export-'));
@@ -41,7 +40,6 @@ export function exportBundles({ isBytecode }: { isBytecode: boolean }): BundleSu
   if (!isBytecode) options.push('--no-bytecode');
   try {
     execFileSync('npx', ['expo', 'export', ...options], {
-      cwd: ROOT_DIRECTORY,
       env: {
         ...process.env,
         ...EXAMPLE_VARIABLES,
