@@ -6,7 +6,7 @@ test('acceptance check 3: Nearest stop', async ({ app, page }) => {
 
   await page.getByRole('tab', { name: 'Map' }).click();
 
-  const marker = page.getByTestId('schematic-map').getByRole('button', { name: /^Nearest stop/ });
+  const marker = page.getByTestId('map-screen').getByRole('button', { name: /^Nearest stop/ });
   await expect(marker).toHaveAccessibleName('Nearest stop, Village Main Gate, 260 m · 4 min');
   await expect(marker.getByText('260 m · 4 min')).toBeVisible();
 });
@@ -16,7 +16,8 @@ test('acceptance check 4: Location denied', async ({ app, page }) => {
 
   await page.getByRole('tab', { name: 'Map' }).click();
 
-  await expect(page.getByText('Enable location to find your nearest stop')).toBeVisible();
+  const map = page.getByTestId('map-screen');
+  await expect(map.getByText('Enable location to find your nearest stop')).toBeVisible();
   await page.getByRole('radio', { name: /^Line L2,/ }).click();
   await page.getByRole('button', { name: 'Stop Dakar Arena', exact: true }).click();
   await expect(page.getByRole('heading', { name: 'Dakar Arena' })).toBeVisible();

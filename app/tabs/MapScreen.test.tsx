@@ -191,8 +191,8 @@ describe('sheet', () => {
     await openMap();
 
     expect(screen.getAllByText(/^Leave in|^Too soon/).map(({ props }) => props.children)).toEqual([
-      'Leave in 2 min',
-      'Leave in 4 min',
+      'Leave in 2\u00a0min',
+      'Leave in 4\u00a0min',
     ]);
   });
 

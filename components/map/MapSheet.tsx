@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { Touchable } from '@/components/ui/Touchable';
 import { FLOATING_SHADOW, RADII, SPACING } from '@/constants/theme';
@@ -41,7 +42,8 @@ export function MapSheet({
     .onStart(({ velocityY }) => setIsExpansionRequested(velocityY < 0));
 
   return (
-    <View
+    <Animated.View
+      layout={LinearTransition}
       style={[
         styles.sheet,
         { maxHeight: isExpanded ? '80%' : '50%', backgroundColor: colours.surface },
@@ -70,7 +72,7 @@ export function MapSheet({
         {isLargeText && header}
         {children(isExpanded)}
       </ScrollView>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -62,7 +62,7 @@ export function NetworkMap({ timetable }: { timetable: Timetable }): ReactElemen
   );
 
   return (
-    <View style={[styles.screen, { backgroundColor: land }]}>
+    <View testID="map-screen" style={[styles.screen, { backgroundColor: land }]}>
       <FocusedStatusBar backgroundColour={land} />
       <ThemedMap
         bounds={bounds}

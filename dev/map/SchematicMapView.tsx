@@ -93,7 +93,6 @@ export function SchematicMapView(props: MapViewProps): ReactElement {
   const [size, setSize] = useState<Size | null>(null);
   return (
     <View
-      testID="schematic-map"
       style={styles.container}
       onLayout={({ nativeEvent: { layout } }) => {
         // A hidden tab reports no size; its camera is kept.
