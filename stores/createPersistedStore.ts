@@ -10,7 +10,7 @@ type StoreScope = 'session' | 'device';
 
 interface PersistedStoreOptions<TState> {
   name: string;
-  /** Stored state of another version is ignored. */
+  /** Stored state of another version is not read; see docs/development.md before raising it. */
   version: number;
   scope: StoreScope;
   /** JSON data only. */
