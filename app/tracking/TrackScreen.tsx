@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LeaveBanner } from '@/components/departure/LeaveBanner';
 import { AlertStatusCard } from '@/components/tracking/AlertStatusCard';
 import { EndedTracking } from '@/components/tracking/EndedTracking';
 import { LocalTrackingBanner } from '@/components/tracking/LocalTrackingBanner';
 import { NotificationsOffBanner } from '@/components/tracking/NotificationsOffBanner';
 import { TrackedStopCard } from '@/components/tracking/TrackedStopCard';
 import { TrackHero } from '@/components/tracking/TrackHero';
-import { WalkBanner } from '@/components/tracking/WalkBanner';
 import { FeedGate } from '@/components/transit/FeedGate';
 import { LineBadge } from '@/components/transit/LineBadge';
 import { LiveFailureBanner } from '@/components/transit/LiveFailureBanner';
@@ -45,7 +45,8 @@ function RunningTracking({ record, timetable, navigation }: RunningTrackingProps
   if (!view) return <EndedTracking record={record} isStopRemoved />;
 
   const { tracking } = record;
-  const { line, direction } = view.call;
+  const { call, departure, nowMs } = view;
+  const { line, direction } = call;
 
   function stopAndClose(): void {
     navigation.goBack();
@@ -86,7 +87,7 @@ function RunningTracking({ record, timetable, navigation }: RunningTrackingProps
         />
       }
     >
-      {!view.departure && (
+      {!departure && (
         <Button variant="tinted" label={t('tracking.trackNext')} onPress={trackNextShuttle} />
       )}
       <NotificationsOffBanner />
@@ -99,7 +100,7 @@ function RunningTracking({ record, timetable, navigation }: RunningTrackingProps
         </>
       )}
       <NoticeStrip lineIds={[line.id]} />
-      <WalkBanner view={view} />
+      {departure && <LeaveBanner timetable={timetable} departure={departure} nowMs={nowMs} />}
       <TrackedStopCard timetable={timetable} view={view} />
       <AlertStatusCard record={record} />
     </Screen>

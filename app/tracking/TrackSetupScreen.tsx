@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BoardingCard } from '@/components/tracking/BoardingCard';
+import { DirectionList } from '@/components/tracking/DirectionList';
 import { DirectionPicker } from '@/components/tracking/DirectionPicker';
 import { LaterShuttleBanner } from '@/components/tracking/LaterShuttleBanner';
 import { LeadTimePicker } from '@/components/tracking/LeadTimePicker';
@@ -35,6 +36,14 @@ function TrackSetup({ timetable, header, route, navigation }: TrackSetupProps): 
     if (navigation.isFocused()) navigation.replace('Track', { trackingId });
   });
   if (!selection) return <RemovedScreen subject={params.stopId ? 'stop' : 'line'} />;
+  if (selection.hasDirectionStep && !selection.isDirectionChosen) {
+    return (
+      <Screen key="directions" header={header}>
+        <SectionTitle title={t('tracking.setup.chooseDirection')} />
+        <DirectionList selection={selection} />
+      </Screen>
+    );
+  }
 
   const { stopOption, reachableAlternative, nowMs } = selection;
   const { call, status, departure } = stopOption;
@@ -62,7 +71,7 @@ function TrackSetup({ timetable, header, route, navigation }: TrackSetupProps): 
     <Screen header={header} action={action}>
       <StaleFeedBanner />
       <SectionTitle title={t('tracking.setup.direction')} />
-      <DirectionPicker selection={selection} hasTimes={params.lineId === undefined} />
+      <DirectionPicker selection={selection} />
       <SectionTitle title={t('tracking.yourStop')} />
       <BoardingCard
         timetable={timetable}

@@ -45,7 +45,7 @@ export function BoardingCard({
         spokenLabel={joinSpoken(t('tracking.setup.changeStopSpoken'), getName(stop), walkText)}
         trailing={
           <AppText variant="label" colour="primary">
-            {t('tracking.setup.changeStop')}
+            {t('tracking.setup.change')}
           </AppText>
         }
         onPress={() => setIsPickerVisible(true)}

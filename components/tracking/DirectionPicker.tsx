@@ -8,50 +8,51 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { joinSpoken } from '@/locales/text';
 
 import { LineBadge } from '../transit/LineBadge';
+import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { RadioCard } from '../ui/RadioCard';
 
-interface DirectionPickerProps {
-  selection: TrackSelection;
-  /** Adds each direction's next departure, which helps to choose among the lines of one stop. */
-  hasTimes: boolean;
-}
-
-export function DirectionPicker({ selection, hasTimes }: DirectionPickerProps): ReactElement {
+export function DirectionPicker({ selection }: { selection: TrackSelection }): ReactElement {
   const { t } = useTranslation();
-  const { formatHeadsign, formatSpokenDirection, formatDayTime } = useFormatter();
-  const { directionOptions, directionOption, stopOption, nowMs, selectDirection } = selection;
+  const { formatHeadsign, formatSpokenDirection } = useFormatter();
+  const { directionOptions, hasDirectionStep, stopOption, selectDirection } = selection;
 
-  if (directionOptions.length === 1) {
+  if (hasDirectionStep || directionOptions.length === 1) {
     const { call } = stopOption;
+    const spokenDirection = formatSpokenDirection(call);
+    const changeProps = hasDirectionStep && {
+      spokenLabel: joinSpoken(t('tracking.setup.changeDirectionSpoken'), spokenDirection),
+      trailing: (
+        <AppText variant="label" colour="primary">
+          {t('tracking.setup.change')}
+        </AppText>
+      ),
+      onPress: () => selectDirection(undefined),
+    };
     return (
       <Card>
         <ListRow
           leading={<LineBadge line={call.line} />}
           title={formatHeadsign(call.direction)}
-          subtitle={call.line.name}
-          spokenLabel={formatSpokenDirection(call)}
+          spokenLabel={spokenDirection}
+          {...changeProps}
         />
       </Card>
     );
   }
   return (
     <View role="radiogroup" aria-label={t('tracking.setup.direction')} style={styles.list}>
-      {directionOptions.map(({ direction, defaultOption: { call, departure } }) => {
-        const time = hasTimes && departure ? formatDayTime(departure.timeMs, nowMs) : null;
-        return (
-          <RadioCard
-            key={direction.id}
-            leading={<LineBadge line={call.line} />}
-            title={formatHeadsign(direction)}
-            subtitle={time}
-            spokenLabel={joinSpoken(formatSpokenDirection(call), time)}
-            isSelected={direction === directionOption.direction}
-            onPress={() => selectDirection(direction.id)}
-          />
-        );
-      })}
+      {directionOptions.map(({ direction, defaultOption: { call } }) => (
+        <RadioCard
+          key={direction.id}
+          leading={<LineBadge line={call.line} />}
+          title={formatHeadsign(direction)}
+          spokenLabel={formatSpokenDirection(call)}
+          isSelected={direction === stopOption.call.direction}
+          onPress={() => selectDirection(direction.id)}
+        />
+      ))}
     </View>
   );
 }

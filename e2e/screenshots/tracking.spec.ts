@@ -99,10 +99,16 @@ test('the set-up from a stop, and for a shuttle that is too soon or gone', async
 }) => {
   const { t } = app;
   await app.open({ time: '10:27' });
-  await searchNetwork(page, app, 'Village');
+  await searchNetwork(page, app, app.locale === 'fr' ? 'Entrée principale' : 'Main Gate');
   await pressButton(page, /^Village (Main Gate|Entrée principale)/);
   await getButton(page, t('lines.alertMe')).click();
-  await expect(page.getByRole('radio').first()).toBeVisible();
+  await expect(page.getByText(t('tracking.setup.chooseDirection'))).toBeVisible();
+  await capture('track-setup-directions');
+  await pressButton(
+    page,
+    t('transit.spoken.direction', { name: 'L3', headsign: 'Corniche Ouest' }),
+  );
+  await expect(getButton(page, t('tracking.setup.start'))).toBeEnabled();
   await capture('track-setup-from-stop');
 
   await app.restart();

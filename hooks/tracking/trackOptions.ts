@@ -21,15 +21,12 @@ import {
   type StopCall,
   type Timetable,
   type TrackingContext,
-  type Walk,
 } from '@tukki/transit';
 
 import type { TrackingTarget } from '@/stores/tracking/actions';
 
+import { getRemainingWalkMinutes } from '../remainingWalk';
 import type { TrackSetupParams } from './trackSetupParams';
-
-/** Closer than this, the rider is at the stop as far as a phone's position can tell. */
-const AT_STOP_DISTANCE_METERS = 40;
 
 interface OptionContext extends TrackingContext {
   timetable: Timetable;
@@ -53,10 +50,6 @@ export interface DirectionOption {
 /** Returns true when the rider came with one bus or trip, as opposed to the next of a line. */
 export function isShuttleChosen({ vehicleId, plannedDepartureAt }: TrackSetupParams): boolean {
   return vehicleId !== undefined || plannedDepartureAt !== undefined;
-}
-
-export function isAtStop({ distanceMeters }: Walk): boolean {
-  return distanceMeters < AT_STOP_DISTANCE_METERS;
 }
 
 function isRequestedCall(call: StopCall, { directionId, stopIndex }: TrackSetupParams): boolean {
@@ -149,8 +142,9 @@ export function findReachableAlternative(
 ): Departure | null {
   if (status !== 'trackable' || !position) return null;
   const walk = getWalk(position, getStop(timetable, getCallStopId(call)));
-  if (walk.walkingMinutes === null || isAtStop(walk)) return null;
-  const fromMs = nowMs + walk.walkingMinutes * MS_PER_MINUTE;
+  const walkingMinutes = getRemainingWalkMinutes(walk);
+  if (walkingMinutes === null) return null;
+  const fromMs = nowMs + walkingMinutes * MS_PER_MINUTE;
   if (departure.timeMs >= fromMs) return null;
   const [alternative] = getDepartures(timetable, call, { nowMs, live, fromMs, limit: 1 });
   return alternative && canTrackDeparture(alternative, nowMs) ? alternative : null;

@@ -11,14 +11,20 @@ import {
 } from './trackOptions';
 import type { TrackSetupParams } from './trackSetupParams';
 
+/** More directions than this would push the stop off the screen, so they get a step of their own. */
+const MAX_INLINE_DIRECTION_COUNT = 3;
+
 export interface TrackSelection {
   directionOptions: DirectionOption[];
+  hasDirectionStep: boolean;
+  isDirectionChosen: boolean;
   directionOption: DirectionOption;
   stopOption: StopOption;
   /** The first departure that the rider can walk to, when the offered one is too soon. */
   reachableAlternative: Departure | null;
   nowMs: number;
-  selectDirection: (directionId: string) => void;
+  /** Undefined returns to the direction step. */
+  selectDirection: (directionId: string | undefined) => void;
   selectStop: (stopIndex: number) => void;
 }
 
@@ -46,12 +52,14 @@ export function useTrackSelection(
     stopOptions.find(({ call }) => call.stopIndex === choice.stopIndex) ?? defaultOption;
   return {
     directionOptions,
+    hasDirectionStep: directionOptions.length > MAX_INLINE_DIRECTION_COUNT,
+    isDirectionChosen: choice.directionId !== undefined,
     directionOption,
     stopOption,
     reachableAlternative: findReachableAlternative(stopOption, context),
     nowMs,
     selectDirection(directionId) {
-      if (directionId !== direction.id) setChoice({ directionId });
+      if (directionId !== choice.directionId) setChoice({ directionId });
     },
     selectStop: (stopIndex) => setChoice({ directionId: direction.id, stopIndex }),
   };

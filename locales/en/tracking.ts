@@ -9,8 +9,10 @@ export const tracking = {
   setup: {
     title: 'Track a shuttle',
     direction: 'Direction',
-    changeStop: 'Change',
+    change: 'Change',
     changeStopSpoken: 'Change stop',
+    changeDirectionSpoken: 'Change direction',
+    chooseDirection: 'Where are you going?',
     chooseStop: 'Where do you get on?',
     nextShuttle: 'Next shuttle',
     chosenShuttle: 'Your shuttle',
@@ -38,7 +40,6 @@ export const tracking = {
     positionAge: '{{seconds}} s ago',
   },
   walkDistance: '{{distance}} to the stop',
-  atStop: 'You’re at the stop.',
   alert: {
     title: 'Alert {{minutes}} min before',
     pending: 'Setting up…',

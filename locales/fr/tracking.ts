@@ -11,8 +11,10 @@ export const tracking: typeof english = {
   setup: {
     title: 'Suivre une navette',
     direction: 'Direction',
-    changeStop: 'Changer',
+    change: 'Changer',
     changeStopSpoken: 'Changer d’arrêt',
+    changeDirectionSpoken: 'Changer de direction',
+    chooseDirection: 'Où allez-vous\u00a0?',
     chooseStop: 'Où montez-vous\u00a0?',
     nextShuttle: 'Prochaine navette',
     chosenShuttle: 'Votre navette',
@@ -40,7 +42,6 @@ export const tracking: typeof english = {
     positionAge: 'il y a {{seconds}}\u00a0s',
   },
   walkDistance: 'arrêt à {{distance}}',
-  atStop: 'Vous êtes à l’arrêt.',
   alert: {
     title: 'Alerte {{minutes}}\u00a0min avant',
     pending: 'Activation…',

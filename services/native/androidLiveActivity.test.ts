@@ -3,8 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { androidLiveActivity } from './androidLiveActivity';
 import { CONTENT } from './testing/content';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => require('./testing/notificationsMock'));
 
 beforeEach(() => jest.resetAllMocks());
 

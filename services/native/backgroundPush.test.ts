@@ -8,8 +8,7 @@ import type { PushMessage } from '@/server/src/features/push/messages';
 import { registerBackgroundPushTask } from './backgroundPush';
 import { CONTENT } from './testing/content';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => require('./testing/notificationsMock'));
 jest.mock('expo-task-manager');
 
 const RECIPIENT = { token: 'token', trackingId: 't1' };

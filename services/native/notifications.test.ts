@@ -3,8 +3,7 @@ import { Platform } from 'react-native';
 
 import { nativeNotifications } from './notifications';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => require('./testing/notificationsMock'));
 
 const library = jest.mocked(Notifications);
 const handler = library.setNotificationHandler.mock.calls[0]![0]!;
