@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { COAST_NETWORK } from './testing/coast/network';
-import { createExtract } from './testing/network';
+import { createExtract, type LineFixture } from './testing/network';
 import { startTestApp } from '../../testing/testApp';
 import { useTestDatabase } from '../../testing/testDatabase';
 
@@ -42,6 +42,24 @@ describe('POST /assistant', () => {
     const { response } = await postQuestion({ extract: { ...extract, venues } });
 
     expect(response.status).toBe(413);
+  });
+
+  it('gives up on an extract that is too dense to search', async () => {
+    const stopIds = Array.from({ length: 60 }, (_, index) => `Quay${index}`);
+    const lines = Array.from({ length: 20 }, (_, lineIndex): LineFixture => ({
+      id: `L${lineIndex}`,
+      name: `L${lineIndex}`,
+      bands: [['10:00', '11:00', 0.1]],
+      stops: stopIds
+        .slice(lineIndex % 2, 59 + (lineIndex % 2))
+        .map((id, index) => [id, index * (1 + (lineIndex % 3))]),
+    }));
+    const stops = stopIds.map((id): [string, string, string] => [id, id, id]);
+    const denseExtract = createExtract({ ...COAST_NETWORK, stops, lines });
+
+    const { response } = await postQuestion({ question: 'quay0 to quay59', extract: denseExtract });
+
+    expect(response.body.code).toBe('extract_too_complex');
   });
 
   const changeServiceDays = (changes: object) => ({

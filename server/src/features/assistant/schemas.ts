@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { findExtractError } from './extractLimits';
 import { defineEndpoint } from '../../http/endpoint';
 import { idSchema, localeSchema } from '../../http/fieldSchemas';
+import { defineProblem } from '../../http/problems';
 import {
   directionSchema,
   lineSchema,
@@ -12,6 +13,12 @@ import {
 } from '../feed/schemas';
 
 const MAX_QUESTION_LENGTH = 500;
+
+export const EXTRACT_TOO_COMPLEX = defineProblem(
+  422,
+  'extract_too_complex',
+  'Searching the extract took too long',
+);
 
 const extractSchema = z
   .object({
@@ -84,5 +91,6 @@ export const ASSISTANT_ENDPOINTS = {
     maxBodyBytes: 512 * 1024,
     rateLimit: { requestCount: 60, windowSeconds: 60 },
     response: replySchema,
+    problems: [EXTRACT_TOO_COMPLEX],
   }),
 };

@@ -8,7 +8,9 @@ import {
   getOrCreate,
   getTripList,
   groupBy,
+  type Direction,
   type Journey,
+  type Line,
   type StopCall,
 } from '@tukki/transit';
 
@@ -21,14 +23,20 @@ export interface Ride {
   alightStopIndex: number;
 }
 
+/** Leaves out the directions without a trip, unless the extract holds no service days at all. */
+export function getServedDirections({ schedule }: AnswerContext, line: Line): Direction[] {
+  const isServed = ({ id }: Direction): boolean => schedule.serviceDaysByDirectionId.has(id);
+  return schedule.serviceDays.length === 0 ? line.directions : line.directions.filter(isServed);
+}
+
 /** Returns the rides from every stop of `line`, or of all lines, to one of `toStopIds` if given. */
 export function findAllRides(
-  { schedule }: AnswerContext,
-  line: Query['line'],
+  context: AnswerContext,
+  line: Line | null,
   toStopIds: ReadonlySet<string> | null,
 ): Ride[] {
-  return (line ? [line] : schedule.lines).flatMap((rideLine) =>
-    rideLine.directions.flatMap((direction) => {
+  return (line ? [line] : context.schedule.lines).flatMap((rideLine) =>
+    getServedDirections(context, rideLine).flatMap((direction) => {
       const rides: Ride[] = [];
       let alightStopIndex = toStopIds ? null : direction.stopIds.length - 1;
       for (const call of getDirectionCalls(rideLine, direction).reverse()) {
@@ -95,9 +103,11 @@ export function findRideGroups(
 ): Ride[][] {
   const getLabel = ({ call }: Ride): string =>
     JSON.stringify([call.line.id, destination ? '' : call.direction.headsign]);
-  const runningRides = findAllRides(context, line, destination && new Set(destination.stopIds))
-    .filter(({ call }) => origin?.stopIds.includes(getCallStopId(call)) ?? true)
-    .filter(({ call }) => getTripCount(context, call) > 0);
+  const runningRides = findAllRides(
+    context,
+    line,
+    destination && new Set(destination.stopIds),
+  ).filter(({ call }) => origin?.stopIds.includes(getCallStopId(call)) ?? true);
   const originRides = origin ? runningRides : keepFirstStops(context, runningRides, getLabel);
   const rides = destination ? keepShortestRides(originRides) : originRides;
   return [...groupBy(rides, (ride) => getLabel(ride) + getBoardingName(context, ride)).values()];

@@ -1,13 +1,10 @@
-import { canAlight, getCallStopId, getDirectionCalls, type Line } from '@tukki/transit';
+import { canAlight, getCallStopId, getDirectionCalls } from '@tukki/transit';
 
-import { answerQuery } from './answerQuery';
 import type { AnswerContext } from './context';
-import { findMissingSlot, type Candidates, type Slot } from './resolveQuery';
-import { findAllRides } from './rides';
+import type { Candidates, Slot } from './resolveQuery';
+import { findAllRides, getServedDirections } from './rides';
 import type { Location } from '../names/nameIndex';
 import type { Query } from '../parsing/query';
-
-const MAX_SUGGESTION_COUNT = 40;
 
 function getCallCount({ schedule }: AnswerContext, { stopIds }: Location): number {
   return stopIds.reduce(
@@ -51,7 +48,7 @@ function suggestOrigins(context: AnswerContext, { line, destination }: Query): L
 function suggestDestinations(context: AnswerContext, { line, origin }: Query): Location[] {
   const isOrigin = (stopId: string): boolean => origin?.stopIds.includes(stopId) ?? false;
   const stopIds = (line ? [line] : context.schedule.lines).flatMap((rideLine) =>
-    rideLine.directions.flatMap((direction) => {
+    getServedDirections(context, rideLine).flatMap((direction) => {
       const boardingIndex = origin ? direction.stopIds.findIndex(isOrigin) : 0;
       if (boardingIndex === -1) return [];
       const calls = getDirectionCalls(rideLine, direction).slice(boardingIndex + 1);
@@ -72,15 +69,9 @@ function suggestDestinations(context: AnswerContext, { line, origin }: Query): L
   ];
 }
 
-/** Returns values for a slot that `query` lacks, leaving out those that have no shuttle. */
+/** Returns the values of a slot that `query` lacks for which there is a route with trips. */
 export function suggestOptions(context: AnswerContext, query: Query, slot: Slot): Candidates[Slot] {
-  const hasShuttle = (option: Line | Location): boolean => {
-    const nextQuery = { ...query, [slot]: option };
-    const canCheck = context.schedule.serviceDays.length > 0 && !findMissingSlot(nextQuery);
-    return !canCheck || answerQuery(context, nextQuery) !== null;
-  };
   if (slot === 'line')
-    return context.schedule.lines.slice(0, MAX_SUGGESTION_COUNT).filter(hasShuttle);
-  const locations = (slot === 'origin' ? suggestOrigins : suggestDestinations)(context, query);
-  return locations.slice(0, MAX_SUGGESTION_COUNT).filter(hasShuttle);
+    return context.schedule.lines.filter((line) => getServedDirections(context, line).length > 0);
+  return slot === 'origin' ? suggestOrigins(context, query) : suggestDestinations(context, query);
 }
