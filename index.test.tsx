@@ -25,6 +25,12 @@ jest.mock('react-native-maps', () => {
   const { View } = require('react-native');
   return { __esModule: true, default: View, MarkerAnimated: View, Polyline: View };
 });
+// expo-notifications loads these on Android.
+Object.assign(globalThis.expo.modules, {
+  ExpoNotificationChannelGroupManager: {},
+  ExpoNotificationChannelManager: { setNotificationChannelAsync: jest.fn() },
+  ExpoTopicSubscriptionModule: {},
+});
 
 process.env.EXPO_PUBLIC_API_URL = 'https://api.test';
 require('./index');
@@ -53,4 +59,7 @@ it('renders Welcome, Sign-in and the tabs on the native services', async () => {
 
   await pressControl('tab', 'Departure');
   expect(screen.getByText('Arrive by')).toBeOnTheScreen();
+
+  await pressControl('tab', 'Assistant');
+  expect(screen.getByText('Line timetable')).toBeOnTheScreen();
 });

@@ -22,7 +22,7 @@ export const privacy = {
     },
     {
       title: 'Your questions',
-      body: 'Questions to Jojo are answered, never stored. To stop abuse, our server counts failed sign-ins per network and questions and alerts per accreditation, in coded form, for less than two hours.',
+      body: 'Questions to Jojo are answered, never stored. To stop abuse, our server counts failed sign-ins per network and requests per accreditation, in coded form, for less than two hours.',
     },
     {
       title: 'No ads',

@@ -24,7 +24,7 @@ export const privacy: typeof english = {
     },
     {
       title: 'Vos questions',
-      body: 'Les questions posées à Jojo ne sont jamais conservées. Contre les abus, notre serveur compte les connexions échouées par réseau, et les questions et alertes par accréditation, sous forme codée, pendant moins de deux heures.',
+      body: 'Les questions posées à Jojo ne sont jamais conservées. Contre les abus, notre serveur compte les connexions échouées par réseau, et les requêtes par accréditation, sous forme codée, pendant moins de deux heures.',
     },
     {
       title: 'Sans publicité',
