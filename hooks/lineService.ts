@@ -16,7 +16,7 @@ import {
   type Trip,
 } from '@tukki/transit';
 
-export type LineService =
+type LineService =
   | { kind: 'upcoming' | 'running' | 'continuous'; summary: ServiceSummary }
   | { kind: 'ended'; nextDepartureMs: number | null };
 

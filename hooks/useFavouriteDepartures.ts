@@ -25,7 +25,9 @@ import { useFormatter } from './useFormatter';
 import { useLiveState } from './useLiveState';
 import { usePosition } from './usePosition';
 
-const DEPARTURE_COUNT = 3;
+/** Enough to find one within walking reach on a line that runs every few minutes. */
+const DEPARTURE_COUNT = 15;
+const LATER_TIME_COUNT = 2;
 const MAX_DESTINATION_COUNT = 3;
 
 export interface FavouriteDestination {
@@ -97,7 +99,8 @@ export function useFavouriteDepartures(
           ? formatter.formatDayTime(departure.timeMs, nowMs)
           : formatClockTime(departure.timeMs),
       );
-    const laterText = laterTimes.length > 0 && t('home.then', { times: laterTimes.join(', ') });
+    const times = [...new Set(laterTimes)].slice(0, LATER_TIME_COUNT).join(', ');
+    const laterText = times !== '' && t('home.then', { times });
     return {
       adviceText: capitalize(joinDetails(walkAdvice?.text, laterText)) || t('transit.last'),
       isWalkAdvice: walkAdvice !== null,

@@ -23,7 +23,7 @@ import { useLiveState } from './useLiveState';
 import { usePosition } from './usePosition';
 
 /** The rail shows clock times, so it omits the countdown, which changes every minute. */
-export type RailTime = Pick<
+type RailTime = Pick<
   DepartureLabel,
   'clockTime' | 'day' | 'plannedText' | 'source' | 'isLate' | 'isLast'
 >;

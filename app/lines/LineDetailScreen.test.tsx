@@ -84,7 +84,7 @@ describe('the rail', () => {
 
     expect(getSpokenLabels(RAIL_PATTERN)).toEqual([
       'Stop S1, 10:20, Scheduled',
-      'Bus on its way, Track this bus',
+      'Bus on its way, Live, Track this bus',
       'Stop S2, 10:10, Live',
       'Stop S3, 10:20, Live',
     ]);

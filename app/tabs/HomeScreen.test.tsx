@@ -65,7 +65,16 @@ describe('a favourite line', () => {
 
     await renderHomeWithFavourite();
 
-    expect(screen.getByText('Leave in 18 min for the 10:40 · then 11:00')).toBeOnTheScreen();
+    expect(screen.getByText('Leave in 18 min for the 10:40 · then 11:00, 11:20')).toBeOnTheScreen();
+  });
+
+  it('finds a shuttle within walking reach on a frequent line', async () => {
+    phone.api.feed = createTestFeed([{ services: [{ headwayMin: 2 }] }]);
+    setPhonePosition(-700);
+
+    await renderHomeWithFavourite();
+
+    expect(screen.getByText('Leave in 1 min for the 10:10 · then 10:12, 10:14')).toBeOnTheScreen();
   });
 
   it('gives no walking advice far from every stop', async () => {

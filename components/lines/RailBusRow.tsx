@@ -3,8 +3,8 @@ import type { Direction } from '@tukki/transit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SourceTag } from '@/components/transit/SourceTag';
 import { StopRailRow } from '@/components/transit/StopRail';
-import { Icon } from '@/components/ui/Icon';
 import { memoByValue } from '@/components/ui/memoByValue';
 import type { RailBus } from '@/hooks/useLineRail';
 import { joinSpoken } from '@/locales/text';
@@ -29,8 +29,8 @@ export const RailBusRow = memoByValue(function RailBusRow({
       {...railProps}
       marker="bus"
       title={title}
-      spokenLabel={joinSpoken(title, t('lines.trackBus'))}
-      trailing={<Icon name="notifications-outline" size={18} colour="textSecondary" />}
+      spokenLabel={joinSpoken(title, t('transit.live'), t('lines.trackBus'))}
+      trailing={<SourceTag source="live" />}
       onPress={() =>
         navigation.navigate('TrackSetup', {
           lineId: direction.lineId,

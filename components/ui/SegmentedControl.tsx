@@ -9,7 +9,7 @@ import { playHaptic } from '@/services/haptics';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export interface SegmentColours {
+interface SegmentColours {
   track: string;
   text: string;
   thumb: string;

@@ -4,7 +4,7 @@ export const transit: typeof english = {
   live: 'En direct',
   scheduled: 'Prévu',
   late: 'En retard',
-  last: 'Dernière navette',
+  last: 'La dernière',
   now: 'Imminent',
   planned: 'Prévu à {{time}}',
   line: 'Ligne {{name}}',
