@@ -73,6 +73,6 @@ export function TimeControls({ search, nowMs, onChange }: TimeControlsProps): Re
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   // The two share a row when they fit; otherwise each fills its own.
-  modes: { flexGrow: 100, flexBasis: 196 },
+  modes: { flexGrow: 100, flexBasis: 180 },
   time: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -4,10 +4,11 @@ export const MAP_LAYERS = {
   route: 2,
   raisedRoute: 3,
   walk: 4,
-  loweredBus: 5,
-  stop: 6,
-  highlightedStop: 7,
-  riderPosition: 8,
+  // On Android every marker takes the taps on it, so the passive one is lowest.
+  riderPosition: 5,
+  loweredBus: 6,
+  stop: 7,
+  highlightedStop: 8,
   bus: 9,
 } as const;
 

@@ -36,6 +36,7 @@ test('trip with a change', async ({ app, page, capture }) => {
   await app.open({ time: '10:02' });
   await search.openTab();
   await search.chooseEndpoint('to', 'Independence');
+  await search.results.first().scrollIntoViewIfNeeded();
   await capture('departure-change');
 
   await search.results.first().click();
