@@ -27,12 +27,19 @@ test('acceptance check 10: Offline', async ({ app, page }) => {
 
   await getButton(page, 'Open the FAQ').click();
   await expect(page.getByText('Who can take the shuttles?')).toBeVisible();
-  await expect(page.getByText(/^Last updated 10:0\d$/).filter({ visible: true }).last()).toBeVisible();
+  await expect(
+    page
+      .getByText(/^Last updated 10:0\d$/)
+      .filter({ visible: true })
+      .last(),
+  ).toBeVisible();
 });
 
 test('an answer links to its line', async ({ page }) => {
   await sendQuestion(page, 'L2 from the main gate to the arena after 6pm');
-  await expect(page.getByText('Take L2 at 18:08 from Village Main Gate. Get off at Dakar Arena at 18:17.')).toBeVisible();
+  await expect(
+    page.getByText('Take L2 at 18:08 from Village Main Gate. Get off at Dakar Arena at 18:17.'),
+  ).toBeVisible();
 
   await getButton(page, 'See line L2').click();
 
@@ -53,13 +60,21 @@ test('each suggestion leads to an answer in one more tap', async ({ page }) => {
   await expect(page.getByText('Take L2, L10 or L11 and get off at Dakar Arena.')).toBeVisible();
 });
 
+test('an example question has an answer', async ({ page }) => {
+  await getButton(page, 'From Village Main Gate to Village South').click();
+
+  await expect(page.getByText(/^Take .* Get off at Village South at/)).toBeVisible();
+});
+
 test('a typed stop completes the question that Jojo asked back', async ({ page }) => {
   await sendQuestion(page, 'last bus to the corniche');
   await expect(page.getByText('Which stop are you leaving from?')).toBeVisible();
 
   await sendQuestion(page, 'from the main gate');
 
-  await expect(page.getByText(/^Last shuttle today: .* Village Main Gate\..* Corniche Ouest at/)).toBeVisible();
+  await expect(
+    page.getByText(/^Last shuttle today: .* Village Main Gate\..* Corniche Ouest at/),
+  ).toBeVisible();
 });
 
 test('another subject gets the fallback sentence and the matching FAQ entry', async ({ page }) => {

@@ -55,7 +55,7 @@ export function TripChangeBanner({
   return (
     <Banner
       tone="warning"
-      icon="alert"
+      icon="alert-circle"
       title={t(trip ? 'airport.changedTitle' : 'airport.cancelledTitle')}
       message={message}
     />

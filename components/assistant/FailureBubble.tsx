@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import type { ChatFailure } from '@/models/chat';
 
 import { Bubble } from './Bubble';
@@ -22,6 +23,7 @@ interface FailureBubbleProps {
 export function FailureBubble({ failure, onRetry }: FailureBubbleProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const message = t(`assistant.failures.${failure}`);
   const isOffline = failure === 'offline';
   useAnnouncement(message);
@@ -36,7 +38,7 @@ export function FailureBubble({ failure, onRetry }: FailureBubbleProps): ReactEl
       </View>
       {isOffline && (
         <>
-          <AppText colour="textSecondary">{t('assistant.offlineHint')}</AppText>
+          {!isLargeText && <AppText colour="textSecondary">{t('assistant.offlineHint')}</AppText>}
           <BubbleLink
             icon="help-circle"
             label={t('assistant.openFaq')}

@@ -11,6 +11,7 @@ import { askQuestion, requestReply, useChatStore } from '@/stores/chatStore';
 import { AnswerBubble } from './AnswerBubble';
 import { Bubble } from './Bubble';
 import { ChoiceChips } from './ChoiceChips';
+import { ExampleQuestions } from './ExampleQuestions';
 import { FailureBubble } from './FailureBubble';
 import { TypingBubble } from './TypingBubble';
 import type { FeedData } from '../transit/FeedGate';
@@ -52,6 +53,7 @@ export function MessageList({ feed, timetable }: FeedData): ReactElement {
       <Bubble>
         <AppText>{t('assistant.greeting')}</AppText>
       </Bubble>
+      {messages.length === 0 && isOnline && <ExampleQuestions feed={feed} timetable={timetable} />}
       {messages.map((message) =>
         message.role === 'assistant' ? (
           <AnswerBubble key={message.id} message={message} feed={feed} timetable={timetable} />

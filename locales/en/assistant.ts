@@ -7,6 +7,11 @@ export const assistant = {
     lineTimetable: 'Line timetable',
     getOff: 'Where do I get off?',
   },
+  examples: {
+    journey: 'From {{origin}} to {{destination}}',
+    lastShuttle: 'Last shuttle on line {{line}} tonight?',
+    frequency: 'How often does line {{line}} run?',
+  },
   inputLabel: 'Ask Jojo',
   send: 'Send',
   typing: 'Jojo is typing',

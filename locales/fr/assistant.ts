@@ -10,6 +10,11 @@ export const assistant: typeof english = {
     lineTimetable: 'Horaires d’une ligne',
     getOff: 'Où descendre\u00a0?',
   },
+  examples: {
+    journey: 'Depuis {{origin}} vers {{destination}}',
+    lastShuttle: 'Dernière navette de la ligne {{line}}\u00a0?',
+    frequency: 'La ligne {{line}} passe souvent\u00a0?',
+  },
   inputLabel: 'Écrire à Jojo',
   send: 'Envoyer',
   typing: 'Jojo écrit',

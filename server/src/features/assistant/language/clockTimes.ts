@@ -45,13 +45,13 @@ const HOUR_UNIT = 'heures?|hours?|hrs?|h';
 const MINUTE_UNIT = 'minutes?|mins?|mn';
 
 const DELAY_PATTERN = new RegExp(
-  `^(?:in|dans|ds) (?:(?<name>${listKeys(MINUTES_BY_NAMED_DELAY)})|(?<minutesOnly>\\d+) ?(?:${MINUTE_UNIT})` +
+  `^(?:in|dans|ds)(?: about| around| like| environ| genre)? (?:(?<name>${listKeys(MINUTES_BY_NAMED_DELAY)})|(?<minutesOnly>\\d+) ?(?:${MINUTE_UNIT})` +
     `|(?<hours>\\d+) ?(?:${HOUR_UNIT})(?: ?(?<minutes>\\d\\d)(?: ?(?:${MINUTE_UNIT}))?)?)(?= |$)`,
 );
 const CLOCK_PATTERN = new RegExp(
   `^(?:(?<prefix>${listKeys(MINUTES_BY_FRACTION)}) )?(?<hours>\\d\\d?|${listKeys(HOURS_BY_NAME)})` +
     `(?<separator> ?(?:${HOUR_UNIT})|:| o ?clock)?(?: ?(?<minutes>\\d\\d)(?: ?(?:h|${MINUTE_UNIT}))?)?` +
-    `(?: (?<suffix>${listKeys(MINUTES_BY_FRACTION)}))?(?: ?(?<meridiem>am|pm))?(?: ?ish)?(?= |$)`,
+    `(?: (?<suffix>${listKeys(MINUTES_BY_FRACTION)}))?(?: ?(?<meridiem>am|pm))?(?: ?ish)?(?= |$)(?! (?:${MINUTE_UNIT})\\b)`,
 );
 
 type Groups = Partial<Record<string, string>>;

@@ -5,6 +5,7 @@
 
 export const INTENT_PHRASES = {
   next: `next, nxt, soonest, upcoming, following, how soon, how long until, how long till, wait,
+    earliest arrival, earliest i can, as soon as possible, plus tot possible, des que possible,
     how long before, how many minutes until, waiting, prochain, prochaine, proch, suivant, suivante,
     dans combien de temps, dans combien, dans cb de temps, dans combien de minutes, attendre, attente`,
   nextSeveral: `next few, next buses, next shuttles, next departures, next ones, next times,
@@ -20,7 +21,8 @@ export const INTENT_PHRASES = {
   timetable: `timetable, timetables, full timetable, full schedule, all day,
     time table, schedule, schedules, times, timings, hours, horaire,
     horaires, heures, planning, grille, amplitude, info, infos, information, informations, details`,
-  frequency: `how often, often, frequency, frequent, frequently, how regular, how regularly, every,
+  frequency: `freq, every hour, hourly, toutes les heures,
+    how often, often, frequency, frequent, frequently, how regular, how regularly, every,
     every how many minutes, interval, headway, gap, between buses, between shuttles, between two,
     between each, between departures, per hour, how many buses per hour, how many buses an hour,
     how many shuttles per hour, frequence, frequente, souvent, tous les combien, toutes les combien,

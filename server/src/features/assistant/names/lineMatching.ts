@@ -2,7 +2,7 @@ import type { Line } from '@tukki/transit';
 
 import type { NameIndex } from './nameIndex';
 import { matchName, type NameMatch } from './nameMatching';
-import type { Reading } from './wordReadings';
+import { isDistinctive, type Reading } from './wordReadings';
 import { convertNumberWord } from '../language/synonyms';
 import { hasDigit, splitWords } from '../language/tokens';
 import {
@@ -87,6 +87,11 @@ function matchLineCode(
   return candidates.length > 0 ? { candidates, isComplete: true, wordCount: 1 } : null;
 }
 
+/** True for "airport line", but not for "airport line 2". */
+function startsWithLineWord([first, second]: readonly Reading[]): boolean {
+  return first?.word === 'line' && !hasDigit(second?.word ?? '');
+}
+
 /** Lines are often named after their stops, so a name counts only when it cannot be a location. */
 function matchLineName(
   readings: readonly Reading[],
@@ -96,22 +101,19 @@ function matchLineName(
   const match = matchName(readings, index.lineEntries);
   if (!match) return null;
   const span = readings.slice(0, match.wordCount);
-  if (span.every(({ word }) => isVocabularyWord(word) || /^\d+$/.test(word))) {
+  if (!span.some(isDistinctive)) {
     return match.isComplete && (span.length > 1 || previousMeaning === 'line') ? match : null;
   }
-  const isNextToLineWord =
-    previousMeaning === 'line' ||
-    (readings[match.wordCount]?.word === 'line' &&
-      !/\d/.test(readings[match.wordCount + 1]?.word ?? ''));
-  const hasOwnWord = span.some(
-    ({ word, nameWords }) =>
-      !isConnector(word) &&
-      !isPreposition(getMeaning(word)) &&
-      !nameWords.some((nameWord) => index.locationEntries.has(nameWord)) &&
-      (!isVocabularyWord(word) ||
-        (match.isComplete && !span.some((item) => isConnector(item.word)))),
+  if (previousMeaning === 'line' || startsWithLineWord(readings.slice(match.wordCount)))
+    return match;
+
+  const ownWords = span.filter(
+    ({ nameWords }) => !nameWords.some((word) => index.locationEntries.has(word)),
   );
-  return isNextToLineWord || hasOwnWord ? match : null;
+  // A keyword marks a line in "Airport Shuttle", but not in "navette du village".
+  const isVerbatim = match.isComplete && !span.some(({ word }) => isConnector(word));
+  const hasOwnKeyword = isVerbatim && ownWords.some(({ word }) => !isPreposition(getMeaning(word)));
+  return hasOwnKeyword || ownWords.some(isDistinctive) ? match : null;
 }
 
 /** Returns the lines whose short name or name `readings` starts with. */

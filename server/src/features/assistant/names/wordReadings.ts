@@ -77,3 +77,8 @@ export function readTokens(tokens: readonly Token[], index: NameIndex): Reading[
     )
     .flatMap((token) => readToken(token, index));
 }
+
+/** False for a keyword or a number, which a question may hold without naming anything. */
+export function isDistinctive({ word }: Reading): boolean {
+  return !isVocabularyWord(word) && !/^\d+$/.test(word);
+}

@@ -59,13 +59,26 @@ function isCompoundName(terms: readonly Term[], first: Endpoint, second: Endpoin
   return nextTerm === second.marker && getTermMeaning(nextTerm) === 'of' && !first.term.isComplete;
 }
 
+/** True for "when does the bus arrive at the market?", which is asked by a rider who waits there. */
+function asksForPassage(terms: readonly Term[], marker: Term | undefined): boolean {
+  const isAboutBus = hasMeaning(terms, 'vehicle') || hasKind(terms, 'line');
+  const isArriving = isKeyword(marker, 'at') && terms.some(({ text }) => /^arrives?$/.test(text));
+  return (
+    isAboutBus &&
+    isArriving &&
+    hasMeaning(terms, 'when', 'next') &&
+    !hasKind(terms, 'time') &&
+    !hasMeaning(terms, 'first', 'last')
+  );
+}
+
 function getSingleRole(
   terms: readonly Term[],
   { marker, prepositionRole, verbRole }: Endpoint,
 ): Role {
   // In "l'arrêt le plus proche du stade", "du" does not mean "from".
   if (hasMeaning(terms, 'alight') && isKeyword(marker, 'of')) return 'destination';
-  return prepositionRole ?? verbRole ?? 'origin';
+  return asksForPassage(terms, marker) ? 'origin' : (prepositionRole ?? verbRole ?? 'origin');
 }
 
 function isFirstTheOrigin(first: Endpoint, second: Endpoint): boolean {

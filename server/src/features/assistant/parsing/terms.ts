@@ -2,11 +2,17 @@ import { findMinimum, getElement, type Line } from '@tukki/transit';
 
 import { matchTime, type TimeExpression } from '../language/clockTimes';
 import { hasDigit, tokenize } from '../language/tokens';
-import { isPreposition, isVocabularyWord, matchPhrase, type Meaning } from '../language/vocabulary';
+import {
+  getMeaning,
+  isPreposition,
+  isVocabularyWord,
+  matchPhrase,
+  type Meaning,
+} from '../language/vocabulary';
 import { matchLine } from '../names/lineMatching';
 import type { EntriesByWord, Location, NameIndex } from '../names/nameIndex';
 import { matchName, type NameMatch } from '../names/nameMatching';
-import { readTokens, type Reading } from '../names/wordReadings';
+import { isDistinctive, readTokens, type Reading } from '../names/wordReadings';
 
 type TermMatch = { wordCount: number } & (
   | { kind: 'keyword'; meaning: Meaning }
@@ -28,12 +34,7 @@ export type TermOfKind<TKind extends Term['kind']> = Extract<Term, { kind: TKind
 
 const TIME_MARKERS: readonly (Meaning | undefined)[] = ['after', 'before', 'by', 'around', 'until'];
 /** Keywords that give way to a name after a preposition, as "training" to "Training Centre". */
-const WEAK_MEANINGS: readonly (Meaning | undefined)[] = [
-  'aside',
-  'event',
-  'unsupported',
-  undefined,
-];
+const WEAK_MEANINGS: readonly (Meaning | undefined)[] = ['aside', 'event', 'unsupported'];
 
 export function getTermMeaning(term: Term | undefined): Meaning | undefined {
   return term?.kind === 'keyword' ? term.meaning : undefined;
@@ -71,18 +72,14 @@ function matchLocation(
   const match = matchName(readings, entries);
   if (!match) return null;
   const span = readings.slice(0, match.wordCount);
-  const isDistinctive = ({ word }: Reading): boolean =>
-    !isVocabularyWord(word) && !/^\d+$/.test(word);
   if (span.some(isDistinctive) || (match.isComplete && span.length > 1)) return match;
 
   const { word, typedWord } = getElement(span, 0);
-  const isWeakKeyword =
-    isVocabularyWord(word) &&
-    (word !== typedWord || WEAK_MEANINGS.includes(matchPhrase([word])?.meaning));
-  const isPhraseFragment = isVocabularyWord(word) && matchPhrase([word]) === null;
-  return isPhraseFragment || (isAfterPreposition && (match.isComplete || isWeakKeyword))
-    ? match
-    : null;
+  const meaning = getMeaning(word);
+  // "Station" is in the vocabulary only as part of "which station".
+  if (isVocabularyWord(word) && !meaning) return match;
+  const isWeakKeyword = word !== typedWord || WEAK_MEANINGS.includes(meaning);
+  return isAfterPreposition && (match.isComplete || isWeakKeyword) ? match : null;
 }
 
 /** True for the "2" of "campus 2 airport", but not for that of "Terminal 2" or "bus 2". */

@@ -39,6 +39,8 @@ export const ENGLISH_CASES: QuestionCase[] = [
   ['en', 'gate to arena at 2:30', ['14:45', '15:04']],
   ['en', 'gate to arena around noon', ['12:05', '12:24']],
   ['en', 'gate to arena in half an hour', ['10:45', '11:04']],
+  ['en', 'gate to arena in about 10 mins', ['10:25', '10:44']],
+  ['en', 'when will the next bus arrive at the lighthouse', ['L4', '10:17']],
   ['en', 'gate to arena in 2 hours', ['12:05', '12:24']],
   ['en', 'gate to arena tomorrow at 9am', ['09:05 tomorrow', '09:24']],
   ['en', 'bus from gate to arena tmrw afternoon', ['12:05 tomorrow', '12:24']],

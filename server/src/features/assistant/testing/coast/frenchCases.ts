@@ -30,6 +30,8 @@ export const FRENCH_CASES: QuestionCase[] = [
   ['fr', 'prochaine navette tour de l’oeuf', ['10:08', '10:18']],
   ['fr', 'la 2 passe quand a la gare routiere', ['10:45', '11:00']],
   ['fr', 'ligne2 depuis la porte principale', ['L2', '10:30', '!L1']],
+  ['fr', 'quand arrive le prochain bus au phare', ['L4', '10:17']],
+  ['fr', 'de la porte a l’arene le plus tôt possible', GATE_TO_ARENA],
   ['fr', 'prochaine L1', ['10:20', 'Camp Nord', 'Arène du Baobab']],
   ['fr', 'les 2 prochains départs de l’aeroport', ['10:30', '11:30']],
   ['fr', 'prochains bus a liberte cinq', ['10:06', '10:36', '11:06']],
