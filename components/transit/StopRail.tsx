@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { RowContainer } from '@/components/ui/RowContainer';
+import { RowText, type RowTextProps } from '@/components/ui/RowText';
 import { RADII, SPACING } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useFontScale';
 import { useTheme } from '@/hooks/useTheme';
-import { joinSpoken } from '@/locales/text';
+import { joinDetails, joinSpoken } from '@/locales/text';
 
 /** `highlight` is the rider's stop; `plannedBus` is a bus that only the timetable locates. */
 type RailMarker = 'stop' | 'highlight' | 'bus' | 'plannedBus';
@@ -45,9 +46,7 @@ function Rail({ lineColour, marker = 'stop', isFirst, isLast }: RailProps): Reac
   );
 }
 
-interface StopRailRowProps extends RailProps {
-  title: string;
-  subtitle?: string | null;
+interface StopRailRowProps extends RailProps, RowTextProps {
   /** Not a control. It moves below the text when the text is large. */
   trailing?: ReactNode;
   /** Defaults to the title and the subtitle. */
@@ -66,39 +65,28 @@ export function StopRailRow({
 }: StopRailRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   const isBus = railProps.marker === 'bus' || railProps.marker === 'plannedBus';
-  const content = (
-    <>
+  return (
+    <RowContainer
+      label={spokenLabel}
+      onPress={onPress}
+      style={[styles.row, isBus && !onPress && styles.compactRow]}
+    >
       <Rail {...railProps} />
       <View
         style={[styles.content, isBus && styles.busContent, isLargeText && styles.stackedContent]}
       >
         <View style={!isLargeText && styles.text}>
-          <AppText variant={isBus ? 'caption' : 'row'} colour={isBus ? 'textSecondary' : 'text'}>
-            {title}
-          </AppText>
-          {subtitle ? (
+          {isBus ? (
             <AppText variant="caption" colour="textSecondary">
-              {subtitle}
+              {joinDetails(title, subtitle)}
             </AppText>
-          ) : null}
+          ) : (
+            <RowText title={title} subtitle={subtitle} />
+          )}
         </View>
         {trailing}
       </View>
-    </>
-  );
-  return onPress ? (
-    <Touchable label={spokenLabel} onPress={onPress} style={styles.row}>
-      {content}
-    </Touchable>
-  ) : (
-    <View
-      accessible
-      role="group"
-      aria-label={spokenLabel}
-      style={[styles.row, isBus && styles.compactRow]}
-    >
-      {content}
-    </View>
+    </RowContainer>
   );
 }
 

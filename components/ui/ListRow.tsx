@@ -5,13 +5,11 @@ import { SPACING, type ColourName } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useFontScale';
 import { joinSpoken } from '@/locales/text';
 
-import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { RowContainer } from './RowContainer';
+import { RowText, type RowTextProps } from './RowText';
 
-interface ListRowProps {
-  title: string;
-  subtitle?: string | null;
+interface ListRowProps extends RowTextProps {
   titleColour?: ColourName;
   /** Usually an `IconCircle` or a `LineBadge`. */
   leading?: ReactNode;
@@ -36,32 +34,17 @@ export function ListRow({
   style,
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
-  const content = (
-    <>
+  return (
+    <RowContainer label={spokenLabel} onPress={onPress} style={[styles.row, style]}>
       {leading}
       <View style={styles.text}>
-        <AppText variant="row" colour={titleColour}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" colour="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
+        <RowText title={title} subtitle={subtitle} titleColour={titleColour} />
+
         {isLargeText && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
       {!isLargeText && trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} colour="textSecondary" />}
-    </>
-  );
-  return onPress ? (
-    <Touchable label={spokenLabel} onPress={onPress} style={[styles.row, style]}>
-      {content}
-    </Touchable>
-  ) : (
-    <View accessible role="group" aria-label={spokenLabel} style={[styles.row, style]}>
-      {content}
-    </View>
+    </RowContainer>
   );
 }
 

@@ -5,13 +5,11 @@ import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { joinSpoken } from '@/locales/text';
 
-import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { RowText, type RowTextProps } from './RowText';
 import { Touchable } from './Touchable';
 
-interface RadioCardProps {
-  title: string;
-  subtitle?: string | null;
+interface RadioCardProps extends RowTextProps {
   leading?: ReactNode;
   /** Defaults to the title and the subtitle. */
   spokenLabel?: string;
@@ -46,12 +44,7 @@ export function RadioCard({
     >
       {leading}
       <View style={styles.text}>
-        <AppText variant="row">{title}</AppText>
-        {subtitle ? (
-          <AppText variant="caption" colour="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
+        <RowText title={title} subtitle={subtitle} />
       </View>
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
