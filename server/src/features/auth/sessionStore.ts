@@ -7,7 +7,7 @@ import type { Dependencies } from '../../context';
 
 /** The longest that a process accepts a revoked token. */
 const SESSION_MAX_AGE_MS = 4 * MS_PER_SECOND;
-const MAX_CACHED_SESSION_COUNT = 20_000;
+const MAX_CACHED_SESSION_COUNT = 5000;
 
 export interface Session {
   id: string;
