@@ -27,7 +27,7 @@ export interface PushDevice {
   pushToken: string;
 }
 
-export type ChannelNames = Record<keyof typeof ANDROID_CHANNEL_IDS, string>;
+type ChannelNames = Record<keyof typeof ANDROID_CHANNEL_IDS, string>;
 
 export type Unsubscribe = () => void;
 

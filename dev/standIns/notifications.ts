@@ -11,7 +11,7 @@ import type {
 import { createPushToken } from './pushToken';
 import { createTapEmitter } from './tapEmitter';
 
-export type DisplayedNotification = Omit<LocalNotification, 'delayMs'>;
+type DisplayedNotification = Omit<LocalNotification, 'delayMs'>;
 
 interface FakeNotificationState {
   permission: NotificationPermission;

@@ -39,7 +39,7 @@ export const tracking = {
     departed: 'Departed',
     positionAge: '{{seconds}} s ago',
   },
-  walkDistance: '{{distance}} to the stop',
+  walkDistance: '{{distance}} to the\u00a0stop',
   alert: {
     title: 'Alert {{minutes}} min before',
     pending: 'Setting up…',

@@ -28,8 +28,7 @@ import {
 
 export type TrackingTarget = Omit<Tracking, 'id' | 'leadMin' | 'state' | 'startedAt' | 'alertedAt'>;
 
-export type StartResult =
-  { status: 'started'; id: string } | { status: 'limit_reached' | 'no_departure' };
+type StartResult = { status: 'started'; id: string } | { status: 'limit_reached' | 'no_departure' };
 
 function createRecord(target: TrackingTarget, nowMs: number): TrackingRecord {
   return {

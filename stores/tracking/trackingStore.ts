@@ -8,7 +8,7 @@ import { createPersistedStore } from '../createPersistedStore';
  * The server owns a tracking once it is `accepted`; in every other state the phone does.
  * `unreachable` is retried automatically and `refused` only when the rider asks.
  */
-export type RegistrationState = 'pending' | 'accepted' | 'unreachable' | 'refused';
+type RegistrationState = 'pending' | 'accepted' | 'unreachable' | 'refused';
 
 export interface TrackingRecord {
   tracking: Tracking;
