@@ -1,6 +1,7 @@
 import {
   findMarker,
   getTermMeaning,
+  hasKind,
   hasMeaning,
   isKeyword,
   type Term,
