@@ -8,7 +8,7 @@ import {
 
 import { useServices } from './useServices';
 
-export interface PositionResult extends PositionState {
+interface PositionResult extends PositionState {
   /** Shows the permission dialog, or opens the phone's settings when only they can help. */
   requestAccess: () => Promise<void>;
 }

@@ -12,9 +12,9 @@ import { signIn } from '@/stores/sessionLifecycle';
 
 import { useServices } from './useServices';
 
-export type SignInError = 'format' | 'unknown_number' | 'offline' | 'rate_limited' | 'failed';
+type SignInError = 'format' | 'unknown_number' | 'offline' | 'rate_limited' | 'failed';
 
-export interface SignInState {
+interface SignInState {
   /** Takes the text as typed. A malformed number sends no request. */
   signIn: (input: string) => void;
   isPending: boolean;

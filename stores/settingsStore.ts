@@ -5,7 +5,7 @@ import { i18n } from '@/locales';
 
 import { createPersistedStore } from './createPersistedStore';
 
-export type LeadMinutes = (typeof LEAD_MINUTES_OPTIONS)[number];
+type LeadMinutes = (typeof LEAD_MINUTES_OPTIONS)[number];
 
 interface Settings {
   locale: Locale;

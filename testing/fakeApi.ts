@@ -11,7 +11,7 @@ import { apiClient } from '@/services/api/client';
 
 import { createTestFeed } from './feed';
 
-export interface FakeRequest {
+interface FakeRequest {
   /** Method and path with its query: `GET /vehicles?lineId=L1`. */
   line: string;
   params: Record<string, string | null>;
@@ -19,7 +19,7 @@ export interface FakeRequest {
   body: unknown;
 }
 
-export interface FakeResponse {
+interface FakeResponse {
   status?: number;
   /** A string is sent as it is, anything else as JSON. */
   body?: unknown;

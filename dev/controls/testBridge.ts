@@ -9,7 +9,7 @@ import { useDeviceState, type DeviceState } from './deviceState';
 import type { StandInServices } from '../standIns/services';
 
 /** What the end-to-end tests call in the page, as `tukkiDev`. */
-export interface TestBridge {
+interface TestBridge {
   services: StandInServices;
   setDevice: (changes: Partial<DeviceState>) => Promise<void>;
   refreshQueries: () => Promise<void>;

@@ -12,7 +12,7 @@ const EXAMPLE_VARIABLES = {
   GOOGLE_MAPS_ANDROID_API_KEY: 'example',
 };
 
-export interface BundleSummary {
+interface BundleSummary {
   platform: (typeof PLATFORMS)[number];
   byteCount: number;
   /** The modules in the bundle, relative to the repository root and with a leading slash. */

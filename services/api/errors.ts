@@ -2,7 +2,7 @@
  * `client` is a 4xx other than 401 and `server` a 5xx. `invalid_response` is a reply that the API
  * did not write in full, such as a captive portal's page or a truncated body.
  */
-export type ApiErrorKind =
+type ApiErrorKind =
   'network' | 'timeout' | 'unauthorized' | 'client' | 'server' | 'invalid_response';
 
 interface ApiErrorDetails {
