@@ -4,7 +4,7 @@ import type { components } from './api.generated';
 
 export type AirportTrip = components['schemas']['AirportTrip'];
 
-export type AirportTripStatus = 'unconfirmed' | 'confirmed' | 'past';
+type AirportTripStatus = 'unconfirmed' | 'confirmed' | 'past';
 
 const BANNER_LEAD_MS = 48 * MS_PER_HOUR;
 const REMINDER_LEAD_MS = 24 * MS_PER_HOUR;

@@ -10,7 +10,7 @@ export type TimeExpression =
       notation: 'exact' | 'colon' | 'bare';
     };
 
-export interface TimeMatch {
+interface TimeMatch {
   expression: TimeExpression;
   wordCount: number;
 }

@@ -6,7 +6,7 @@ import { hasDigit } from './tokens';
 /** Distinct words by first letter. A misspelling is assumed to keep its first letter. */
 export type Lexicon = Map<string, string[]>;
 
-export interface SimilarWords {
+interface SimilarWords {
   words: string[];
   /** Infinity when `words` is empty. */
   errorCount: number;

@@ -12,7 +12,7 @@ const PHRASES = {
 
 export type Meaning = keyof typeof PHRASES;
 
-export interface PhraseMatch {
+interface PhraseMatch {
   meaning: Meaning;
   wordCount: number;
 }

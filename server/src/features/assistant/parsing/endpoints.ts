@@ -9,7 +9,7 @@ import {
 } from './terms';
 import type { Meaning } from '../language/vocabulary';
 
-export type Role = 'origin' | 'destination';
+type Role = 'origin' | 'destination';
 
 export type Endpoints = Partial<Record<Role, TermOfKind<'location'>>>;
 

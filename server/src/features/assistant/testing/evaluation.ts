@@ -10,7 +10,7 @@ import type { AssistantReply } from '../schemas';
  * - A list: the answer contains each text, and no `HH:MM` that the list lacks.
  *   A text that starts with "?" may be absent; one that starts with "!" must be absent.
  */
-export type Expectation = null | { choices: string[] } | string[];
+type Expectation = null | { choices: string[] } | string[];
 
 /** `time` is today's `HH:MM`, and 10:02 by default. */
 export type QuestionCase = [locale: Locale, question: string, expected: Expectation, time?: string];
@@ -21,7 +21,7 @@ export interface QuestionSet {
 }
 
 /** `declined` is null or a question back in place of an answer; `wrong` states something else. */
-export type Verdict = 'right' | 'declined' | 'wrong';
+type Verdict = 'right' | 'declined' | 'wrong';
 
 export function askQuestion(
   network: NetworkFixture,
