@@ -25,3 +25,20 @@ test('welcome and sign-in', async ({ app, page, capture }) => {
   await expect(page.getByText(app.t('auth.sessionExpired'))).toBeVisible();
   await capture('sign-in-expired');
 });
+
+test('sign-in after too many failures', async ({ app, page, capture }) => {
+  await app.open({ login: null });
+  await page.route('**/auth/accreditation', (route) =>
+    route.fulfill({
+      status: 429,
+      headers: { 'Retry-After': '600', 'Access-Control-Expose-Headers': 'Retry-After' },
+      json: { status: 429, code: 'rate_limited' },
+    }),
+  );
+
+  await pressButton(page, app.t('auth.continue'));
+  await submitAccreditationNumber(page, app, demo.logins.rider);
+
+  await expect(page.getByText(app.t('auth.errors.rate_limited', { minutes: 10 }))).toBeVisible();
+  await capture('sign-in-rate-limited');
+});
