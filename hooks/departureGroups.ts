@@ -30,15 +30,6 @@ function groupByDestination(calls: readonly StopCall[]): Map<string, StopCall[]>
   });
 }
 
-/** The last trip of one pattern is not the day's last shuttle while another pattern follows it. */
-function clearLastFlag(departure: Departure, index: number, departures: Departure[]): Departure {
-  const { trip } = departure;
-  const isFollowed =
-    trip?.isLast &&
-    departures.slice(index + 1).some((later) => later.trip?.serviceDate === trip.serviceDate);
-  return isFollowed ? { ...departure, trip: { ...trip, isLast: false } } : departure;
-}
-
 /**
  * Merges the departures of `calls` by destination, keeping the order of `calls`. A group's call is
  * that of its next departure.
@@ -52,7 +43,6 @@ export function getDepartureGroups(
     const departures = groupCalls
       .flatMap((call) => getDepartures(timetable, call, query))
       .sort(compareDepartures)
-      .map(clearLastFlag)
       .slice(0, query.limit);
     const { line, direction, stopIndex } = departures[0] ?? getElement(groupCalls, 0);
     return { key, line, direction, stopIndex, departures };

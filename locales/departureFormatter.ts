@@ -65,9 +65,8 @@ export function createDepartureFormatter(t: TFunction): DepartureFormatter {
   }
 
   function getDepartureLabel(departure: Departure, nowMs: number): DepartureLabel {
-    const { timeMs, plannedTimeMs, source, isLate } = departure;
+    const { timeMs, plannedTimeMs, source, isLate, isLast } = departure;
     const { spokenCountdown, ...countdownText } = getCountdownText(timeMs, nowMs);
-    const isLast = departure.trip?.isLast ?? false;
     const isOffPlan = plannedTimeMs !== null && Math.abs(timeMs - plannedTimeMs) >= MS_PER_MINUTE;
     const spokenTime = joinSpoken(
       spokenCountdown,

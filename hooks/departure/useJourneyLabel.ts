@@ -56,7 +56,7 @@ export function useJourneyLabel(
     const day = getDayOffset(departureMs, nowMs) !== 0 && formatDay(departureMs, nowMs);
     const warnings = [
       departure.isLate && t('transit.late'),
-      legs.some((leg) => leg.departure.trip?.isLast) && t('transit.last'),
+      legs.some((leg) => leg.departure.isLast) && t('transit.last'),
     ].filter((warning) => warning !== false);
 
     return {

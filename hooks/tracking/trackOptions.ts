@@ -64,13 +64,15 @@ function findChosenDeparture(call: StopCall, context: OptionContext): Departure 
       params.stopIndex ?? call.direction.stopIds.indexOf(params.stopId ?? ''),
       Date.parse(params.plannedDepartureAt),
     );
-    return trip ? getTripDeparture(call, trip, context) : null;
+    return trip ? getTripDeparture(timetable, call, trip, context) : null;
   }
   const estimate = live
     ?.getDirectionState(call.direction)
     .estimates.find(({ vehicle }) => vehicle.vehicleId === params.vehicleId);
-  const departure = estimate && createVehicleDeparture(call, estimate, nowMs);
-  return departure?.trip ? getTripDeparture(call, departure.trip, context) : (departure ?? null);
+  const departure = estimate && createVehicleDeparture(timetable, call, estimate, nowMs);
+  return departure?.trip
+    ? getTripDeparture(timetable, call, departure.trip, context)
+    : (departure ?? null);
 }
 
 function createStopOption(call: StopCall, context: OptionContext): StopOption {

@@ -94,8 +94,8 @@ function resolveLeg(schedule: Schedule, leg: LegReference, context: Context): Le
     stopIds
       .map((_, index) => {
         const stopCall = { ...call, stopIndex: boardStopIndex + index };
-        if (trip) return getTripDeparture(stopCall, trip, context);
-        return estimate && createVehicleDeparture(stopCall, estimate, context.nowMs);
+        if (trip) return getTripDeparture(schedule, stopCall, trip, context);
+        return estimate && createVehicleDeparture(schedule, stopCall, estimate, context.nowMs);
       })
       .find(Boolean) ?? null;
 

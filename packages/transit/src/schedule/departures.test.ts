@@ -75,10 +75,32 @@ it('marks the last trip of a service date and continues on the next', () => {
 
   const departures = getTestDepartures(timetable, { stopIndex: 0, time: '21:50' });
 
-  expect(departures.map((item) => [formatTime(item), item.trip?.isLast])).toEqual([
+  expect(departures.map((item) => [formatTime(item), item.isLast])).toEqual([
     ['22:00', true],
     ['07:00', false],
   ]);
+});
+
+it('does not mark the last short-turn trip while a full trip follows it', () => {
+  const timetable = createTestTimetable([
+    { stopIds: ['S1', 'S2'], services: [createSingleTrip('09:10')] },
+    { id: 'L1-full' },
+  ]);
+
+  const [departure] = getTestDepartures(timetable, { stopIndex: 0, time: '09:00' });
+
+  expect(departure?.isLast).toBe(false);
+});
+
+it('marks the last full trip although a short-turn trip follows it', () => {
+  const timetable = createTestTimetable([
+    { services: [createSingleTrip('09:10')] },
+    { id: 'L1-short', stopIds: ['S1', 'S2'] },
+  ]);
+
+  const [departure] = getTestDepartures(timetable, { stopIndex: 0, time: '09:00' });
+
+  expect(departure?.isLast).toBe(true);
 });
 
 describe('getStopDepartures', () => {

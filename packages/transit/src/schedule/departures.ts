@@ -2,7 +2,14 @@ import { getElement } from '../common/arrays';
 import { getDateStartMs, MS_PER_HOUR, MS_PER_MINUTE } from '../common/time';
 import type { LiveState, VehicleEstimate } from '../live/liveState';
 import type { VehiclePosition } from '../records';
-import { getBoardingCalls, getTripList, type Schedule, type StopCall } from './timetable';
+import { getDayTrips } from './serviceSummary';
+import {
+  getBoardingCalls,
+  getCallStopId,
+  getTripList,
+  type Schedule,
+  type StopCall,
+} from './timetable';
 import { findTripIndex, getPlannedTimeMs, type Trip } from './trips';
 
 /** A scheduled departure stays listed, as "Now", until its minute has passed. */
@@ -20,6 +27,8 @@ export interface Departure extends StopCall {
   vehicle: VehiclePosition | null;
   /** True when `timeMs` is a minute or more after `plannedTimeMs`. */
   isLate: boolean;
+  /** True when no later trip of the line and service date goes from this stop to the same terminus. */
+  isLast: boolean;
   /** Ride time from the first stop to each stop; see `getArrivalMs`. */
   rideOffsetsMs: readonly number[];
 }
@@ -39,7 +48,27 @@ export interface CallDepartures extends StopCall {
   departures: Departure[];
 }
 
-export function createScheduledDeparture(call: StopCall, trip: Trip): Departure {
+/** A direction's last trip may be followed by one of another stop pattern of its line. */
+function isLastTrip(schedule: Schedule, call: StopCall, trip: Trip): boolean {
+  if (!trip.isLast) return false;
+  const terminusId = getElement(call.direction.stopIds, -1);
+  const plannedTimeMs = getPlannedTimeMs(trip, call.stopIndex);
+  return !getBoardingCalls(schedule, getCallStopId(call)).some(
+    ({ line, direction, stopIndex }) =>
+      line === call.line &&
+      direction !== call.direction &&
+      direction.stopIds.includes(terminusId, stopIndex + 1) &&
+      getDayTrips(schedule, direction.id, trip.serviceDate).some(
+        (other) => getPlannedTimeMs(other, stopIndex) > plannedTimeMs,
+      ),
+  );
+}
+
+export function createScheduledDeparture(
+  schedule: Schedule,
+  call: StopCall,
+  trip: Trip,
+): Departure {
   const plannedTimeMs = getPlannedTimeMs(trip, call.stopIndex);
   return {
     line: call.line,
@@ -51,12 +80,14 @@ export function createScheduledDeparture(call: StopCall, trip: Trip): Departure 
     plannedTimeMs,
     vehicle: null,
     isLate: false,
+    isLast: isLastTrip(schedule, call, trip),
     rideOffsetsMs: trip.stopOffsetsMs,
   };
 }
 
 /** Returns null when the bus has passed the stop, or is not live and has no planned trip. */
 export function createVehicleDeparture(
+  schedule: Schedule,
   call: StopCall,
   estimate: VehicleEstimate,
   nowMs: number,
@@ -70,7 +101,7 @@ export function createVehicleDeparture(
   const timeMs = isLive ? Math.max(arrivalMs, nowMs) : arrivalMs;
   const isLate = plannedTimeMs !== null && timeMs - plannedTimeMs >= MS_PER_MINUTE;
   if (!isLive && !(isLate && estimate.isBehindSchedule)) {
-    return trip && { ...createScheduledDeparture(call, trip), vehicle };
+    return trip && { ...createScheduledDeparture(schedule, call, trip), vehicle };
   }
   return {
     line: call.line,
@@ -82,6 +113,7 @@ export function createVehicleDeparture(
     plannedTimeMs,
     vehicle,
     isLate,
+    isLast: trip !== null && isLastTrip(schedule, call, trip),
     rideOffsetsMs: estimate.rideOffsetsMs,
   };
 }
@@ -107,6 +139,7 @@ export function isInServiceDay(departure: Departure, timeMs: number): boolean {
 
 /** Returns the passage of `trip` at `call`, or null when it has left. */
 export function getTripDeparture(
+  schedule: Schedule,
   call: StopCall,
   trip: Trip,
   { nowMs, live }: Pick<DepartureQuery, 'nowMs' | 'live'>,
@@ -115,8 +148,8 @@ export function getTripDeparture(
   const estimate = state?.estimates.find((candidate) => candidate.trip === trip);
   if (!estimate && state?.replacedTrips.has(trip)) return null;
   const departure = estimate
-    ? createVehicleDeparture(call, estimate, nowMs)
-    : createScheduledDeparture(call, trip);
+    ? createVehicleDeparture(schedule, call, estimate, nowMs)
+    : createScheduledDeparture(schedule, call, trip);
   return departure && departure.timeMs >= nowMs - SCHEDULED_GRACE_MS ? departure : null;
 }
 
@@ -143,14 +176,14 @@ export function getDepartures(
     if (trip.startMs > cutoffMs) break;
     const timeMs = getPlannedTimeMs(trip, call.stopIndex);
     if (timeMs < fromMs || timeMs > cutoffMs || state?.replacedTrips.has(trip)) continue;
-    departures.push(createScheduledDeparture(call, trip));
+    departures.push(createScheduledDeparture(schedule, call, trip));
     latestMs = Math.max(latestMs, timeMs);
     // Past `limit`, only a trip that overtakes a collected one can still be in the result.
     if (departures.length === limit) cutoffMs = latestMs;
   }
 
   for (const estimate of state?.estimates ?? []) {
-    const departure = createVehicleDeparture(call, estimate, nowMs);
+    const departure = createVehicleDeparture(schedule, call, estimate, nowMs);
     if (departure && departure.timeMs >= fromMs && departure.timeMs <= toMs) {
       departures.push(departure);
     }

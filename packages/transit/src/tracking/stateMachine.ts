@@ -92,13 +92,13 @@ function findFollowedDeparture(
   if (tracking.plannedDepartureAt) {
     const tripList = getTripList(schedule, call.direction.id);
     const trip = findTrip(tripList, call.stopIndex, Date.parse(tracking.plannedDepartureAt));
-    return trip ? (getTripDeparture(call, trip, context) ?? 'departed') : 'removed';
+    return trip ? (getTripDeparture(schedule, call, trip, context) ?? 'departed') : 'removed';
   }
   const estimate = context.live
     ?.getDirectionState(call.direction)
     .estimates.find(({ vehicle }) => vehicle.vehicleId === tracking.vehicleId);
   if (estimate && (estimate.trip || estimate.isLive)) {
-    return createVehicleDeparture(call, estimate, context.nowMs) ?? 'departed';
+    return createVehicleDeparture(schedule, call, estimate, context.nowMs) ?? 'departed';
   }
   if (tracking.state === 'alerted') return 'departed';
   return findNextTrackableDeparture(schedule, call, context) ?? 'end_of_service';

@@ -117,7 +117,7 @@ export function findRideGroups(
 export function getDirectJourneys({ schedule }: AnswerContext, rides: readonly Ride[]): Journey[] {
   return rides.flatMap(({ call, alightStopIndex }) =>
     getTripList(schedule, call.direction.id).trips.map((trip) =>
-      createDirectJourney(createScheduledDeparture(call, trip), alightStopIndex),
+      createDirectJourney(createScheduledDeparture(schedule, call, trip), alightStopIndex),
     ),
   );
 }
