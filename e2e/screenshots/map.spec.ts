@@ -10,7 +10,7 @@ const SAINT_LOUIS = { lat: 16.03, lon: -16.49 };
 
 /** The server caches positions briefly, so the app polls until it shows a bus. */
 async function showBuses(page: Page, app: TestApp, server: TestServer) {
-  await reportBus(server, 'L2-out', 1700);
+  await reportBus(server, 'L2-out', 1900);
   await reportBus(server, 'L1-out', 330);
   await reportBus(server, 'L4-out', 14_000);
   await reportBus(server, 'L8-out', 9000);
