@@ -1,12 +1,14 @@
-import demo from '../dev/network/demo.json';
 import { importAirportTrip } from './harness/airportTrips';
 import { expect, test } from './harness/fixtures';
+import demo from '../dev/network/demo.json';
 
 const login = demo.logins.airportRider;
 
 test('acceptance check 11: Airport reminder', async ({ app, server, page }) => {
   await app.open({ login });
-  const banner = page.getByRole('button', { name: /^Confirm your airport shuttle, Tomorrow 16:00/ });
+  const banner = page.getByRole('button', {
+    name: /^Confirm your airport shuttle, Tomorrow 16:00/,
+  });
 
   await banner.click();
   await page.getByRole('button', { name: 'Confirm', exact: true }).click();
@@ -15,11 +17,17 @@ test('acceptance check 11: Airport reminder', async ({ app, server, page }) => {
 
   await expect(page.getByRole('heading', { name: 'Your shuttles' })).toBeVisible();
   await expect(banner).toHaveCount(0);
-  const trip = await server.sendRequest('GET', '/airport-trip', { token: await server.signIn(login) });
+  const trip = await server.sendRequest('GET', '/airport-trip', {
+    token: await server.signIn(login),
+  });
   expect(trip.confirmed).toBe(true);
 });
 
-test('a trip that operations moves is reported with what changed', async ({ app, server, page }) => {
+test('a trip that operations moves is reported with what changed', async ({
+  app,
+  server,
+  page,
+}) => {
   await app.open({ login });
   await expect(page.getByText('Confirm your airport shuttle')).toBeVisible();
 
@@ -33,7 +41,11 @@ test('a trip that operations moves is reported with what changed', async ({ app,
 
 test('tapping the reminder opens the trip', async ({ app, page }) => {
   await app.open({ login });
-  await expect.poll(() => page.evaluate(() => tukkiDev.services.notifications.store.getState().scheduled.length)).toBe(1);
+  await expect
+    .poll(() =>
+      page.evaluate(() => tukkiDev.services.notifications.store.getState().scheduled.length),
+    )
+    .toBe(1);
 
   await page.evaluate(() => {
     const { notifications } = tukkiDev.services;

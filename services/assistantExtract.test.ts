@@ -8,14 +8,23 @@ const getDates = (extract: TimetableExtract) => extract.serviceDays.map(({ date 
 
 describe('createExtract', () => {
   const dates = ['2026-11-02', '2026-11-03', '2026-11-04', '2026-11-05'];
-  const feed = createTestFeed([{ shape: '_p~iF~ps|U', services: dates.map((date) => ({ date, lastDeparture: '24:30' })) }]);
+  const feed = createTestFeed([
+    { shape: '_p~iF~ps|U', services: dates.map((date) => ({ date, lastDeparture: '24:30' })) },
+  ]);
 
   it('covers today and tomorrow', () => {
-    expect(getDates(createExtract(feed, parseEventTime('10:00')))).toEqual(['2026-11-03', '2026-11-04']);
+    expect(getDates(createExtract(feed, parseEventTime('10:00')))).toEqual([
+      '2026-11-03',
+      '2026-11-04',
+    ]);
   });
 
   it("keeps yesterday's service until its last trip has arrived", () => {
-    expect(getDates(createExtract(feed, parseEventTime('00:45')))).toEqual(['2026-11-02', '2026-11-03', '2026-11-04']);
+    expect(getDates(createExtract(feed, parseEventTime('00:45')))).toEqual([
+      '2026-11-02',
+      '2026-11-03',
+      '2026-11-04',
+    ]);
   });
 
   it('holds no coordinates, shapes, FAQ entries or notices', () => {
@@ -28,7 +37,10 @@ describe('createExtract', () => {
 describe('askWithinLimit', () => {
   const createLargeExtract = (lineCount: number, bandCount: number) => {
     const services = Array.from({ length: bandCount }, () => ({}));
-    const lines = Array.from({ length: lineCount }, (_, index) => ({ lineId: `L${index}`, services }));
+    const lines = Array.from({ length: lineCount }, (_, index) => ({
+      lineId: `L${index}`,
+      services,
+    }));
     return createExtract(createTestFeed(lines), parseEventTime('10:00'));
   };
   const createServer = () =>
@@ -51,10 +63,15 @@ describe('askWithinLimit', () => {
 
     await askWithinLimit(createLargeExtract(400, 10), server);
 
-    expect(getSentSizes(server)).toEqual([[400, 0], [1, 10]]);
+    expect(getSentSizes(server)).toEqual([
+      [400, 0],
+      [1, 10],
+    ]);
   });
 
   it('gives null rather than an answer from part of a required line', async () => {
-    expect(await askWithinLimit(createLargeExtract(1, 4000), createServer())).toEqual({ answer: null });
+    expect(await askWithinLimit(createLargeExtract(1, 4000), createServer())).toEqual({
+      answer: null,
+    });
   });
 });

@@ -6,7 +6,8 @@ import { signOut } from './sessionLifecycle';
 
 const phone = setUpTestPhone();
 
-const sendQuestion = (question: string) => void askQuestion({ text: question, question }, phone.api.feed);
+const sendQuestion = (question: string) =>
+  void askQuestion({ text: question, question }, phone.api.feed);
 const getTexts = () => useChatStore.getState().messages.map(({ text }) => text);
 
 beforeEach(async () => {

@@ -1,3 +1,6 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { TrackingCard } from '@/components/tracking/TrackingCard';
 import { AppText } from '@/components/ui/AppText';
@@ -7,9 +10,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { LIGHT_COLOURS, RADII } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import { joinSpoken } from '@/locales/text';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import type { FakeActivity, FakeLiveActivity } from '../standIns/liveActivity';
 

@@ -1,8 +1,8 @@
-import type { TrackingNotificationData } from '@/services/notifications';
-import { useTrackingStore } from '@/stores/tracking/trackingStore';
 import { MS_PER_SECOND, type LiveActivityProps, type NotificationText } from '@tukki/transit';
 import axios from 'axios';
 
+import type { TrackingNotificationData } from '@/services/notifications';
+import { useTrackingStore } from '@/stores/tracking/trackingStore';
 
 import { useDeviceState } from '../controls/deviceState';
 import type { StandInServices } from '../standIns/services';

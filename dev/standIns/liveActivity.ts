@@ -1,7 +1,7 @@
-import type { LiveActivityService } from '@/services/liveActivity';
 import type { LiveActivityProps } from '@tukki/transit';
 import { createStore, type StoreApi } from 'zustand';
 
+import type { LiveActivityService } from '@/services/liveActivity';
 
 import { createPushToken } from './pushToken';
 import { createTapEmitter } from './tapEmitter';

@@ -1,7 +1,7 @@
+import { formatDateTime, type NotificationText, type Tracking } from '@tukki/transit';
 
 import { getServerNowMs } from '@/services/api/serverClock';
 import type { PushGateway } from '@/services/pushGateway';
-import { formatDateTime, type NotificationText, type Tracking } from '@tukki/transit';
 
 import type { FakeActivity, FakeLiveActivity } from './liveActivity';
 import type { FakeNotifications } from './notifications';

@@ -6,7 +6,8 @@ import { expect, test } from '../harness/fixtures';
 
 const login = demo.logins.airportRider;
 
-const tapButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).last().click();
+const tapButton = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).last().click();
 
 test('airport trip', async ({ app, server, page, capture }) => {
   const captureWithText = async (name: string, text: string) => {
@@ -30,7 +31,9 @@ test('airport trip', async ({ app, server, page, capture }) => {
 
   await importAirportTrip(server, '2026-11-05', '08:30', 'S2');
   await app.restart();
-  await page.evaluate(() => tukkiDev.services.notifications.store.setState({ permission: 'blocked' }));
+  await page.evaluate(() =>
+    tukkiDev.services.notifications.store.setState({ permission: 'blocked' }),
+  );
   await app.refresh();
   await page.getByText(app.t('airport.changedTitle')).click();
   await captureWithText('airport-changed', app.t('airport.reminderOff'));

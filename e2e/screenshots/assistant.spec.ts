@@ -18,7 +18,8 @@ const QUESTIONS = {
 test('assistant', async ({ app, page, capture }) => {
   const questions = QUESTIONS[app.locale];
   const typingIndicator = page.getByRole('progressbar', { name: app.t('assistant.typing') });
-  const tapButton = (name: string) => page.getByRole('button', { name, exact: true }).last().click();
+  const tapButton = (name: string) =>
+    page.getByRole('button', { name, exact: true }).last().click();
   const sendQuestion = async (question: string) => {
     await page.getByRole('textbox').fill(question);
     await tapButton(app.t('assistant.send'));

@@ -17,7 +17,6 @@ import {
 } from '@tukki/transit';
 import { createHash } from 'node:crypto';
 
-
 export const REPORT_INTERVAL_MS = 10 * MS_PER_SECOND;
 
 const BOARDING_MS = 3 * MS_PER_MINUTE;

@@ -1,3 +1,4 @@
+import type { Footpath, Footpaths } from './footpaths';
 import { getElement, getOrCreate } from '../common/arrays';
 import {
   canAlight,
@@ -6,7 +7,6 @@ import {
   type Schedule,
   type StopCall,
 } from '../schedule/timetable';
-import type { Footpath, Footpaths } from './footpaths';
 
 /** A ride from `call` to a destination stop, without times. */
 export interface FinalRide {

@@ -1,3 +1,5 @@
+import type { Footpath } from './footpaths';
+import type { Change } from './itineraries';
 import { findMinimum } from '../common/arrays';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../common/time';
 import {
@@ -7,8 +9,6 @@ import {
   type DepartureQuery,
 } from '../schedule/departures';
 import type { Schedule } from '../schedule/timetable';
-import type { Footpath } from './footpaths';
-import type { Change } from './itineraries';
 
 export const MIN_CHANGE_MINUTES = 3;
 export const MAX_CHANGE_WAIT_MS = 2 * MS_PER_HOUR;

@@ -1,9 +1,9 @@
+import { findItineraries, type Itinerary, type ItineraryQuery } from './itineraries';
+import { createDirectJourney, findBestChangeJourney, type Journey } from './journey';
 import { getDayStartMs, MS_PER_DAY, MS_PER_HOUR } from '../common/time';
 import type { LiveState } from '../live/liveState';
 import { getDepartures, isInServiceDay, type Departure } from '../schedule/departures';
 import type { Schedule } from '../schedule/timetable';
-import { findItineraries, type Itinerary, type ItineraryQuery } from './itineraries';
-import { createDirectJourney, findBestChangeJourney, type Journey } from './journey';
 
 /** Departures are read in windows of this length, until the best journeys are known. */
 const SEARCH_WINDOW_MS = MS_PER_HOUR;
