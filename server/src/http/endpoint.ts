@@ -19,6 +19,8 @@ export interface Endpoint {
   maxBodyBytes?: number;
   /** Counted per accreditation, so that signing in again does not reset it. */
   rateLimit?: RateLimit;
+  /** Per accreditation and process, the time for validation and a synchronous handler. */
+  computeMsPerMinute?: number;
   /** The body of a 200. A handler that returns undefined responds with 204. */
   response?: z.ZodType;
   responseContentType?: 'text/plain';

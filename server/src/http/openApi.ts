@@ -22,12 +22,20 @@ const SECURITY_SCHEMES = {
 
 /** Returns the handler's problems and those that the router can raise before it. */
 export function getProblemTypes(endpoint: Endpoint): ProblemType[] {
-  const { params, query, body, credential, rateLimit, problems = [] } = endpoint;
+  const {
+    params,
+    query,
+    body,
+    credential,
+    rateLimit,
+    computeMsPerMinute,
+    problems = [],
+  } = endpoint;
   return [
     ...(params || query || body ? [INVALID_REQUEST] : []),
     ...(credential === 'none' ? [] : [UNAUTHORIZED, DATABASE_UNAVAILABLE]),
     ...(body ? [BODY_TOO_LARGE] : []),
-    ...(rateLimit ? [RATE_LIMITED] : []),
+    ...(rateLimit || computeMsPerMinute ? [RATE_LIMITED] : []),
     ...problems,
   ];
 }

@@ -2,6 +2,7 @@ import express, { type Express, type Request, type RequestHandler, type Response
 import { promisify } from 'node:util';
 import type { z } from 'zod';
 
+import { createComputeBudget } from './computeBudget';
 import type { Endpoint, Route } from './endpoint';
 import { PreparedBody } from './preparedBody';
 import { INVALID_REQUEST, ProblemError } from './problems';
@@ -40,8 +41,15 @@ async function sendResult(
 }
 
 function createRequestHandler(context: AppContext, { endpoint, handle }: Route): RequestHandler {
-  const { operationId, rateLimit, maxBodyBytes = DEFAULT_MAX_BODY_BYTES } = endpoint;
+  const {
+    operationId,
+    rateLimit,
+    computeMsPerMinute,
+    maxBodyBytes = DEFAULT_MAX_BODY_BYTES,
+  } = endpoint;
   const rateLimiter = rateLimit && createRateLimiter(context.pool, operationId, rateLimit);
+  const runWithinBudget =
+    computeMsPerMinute && createComputeBudget(context.clock, computeMsPerMinute);
   const readBody = promisify(express.json({ limit: maxBodyBytes }));
 
   return async (request, response) => {
@@ -51,13 +59,17 @@ function createRequestHandler(context: AppContext, { endpoint, handle }: Route):
     if (rateLimiter && session) await rateLimiter.consume(session.accreditationHash);
     if (endpoint.body) await readBody(request, response);
 
-    const result = await handle({
-      params: endpoint.params && parseInput('params', endpoint.params, request.params),
-      query: endpoint.query && parseInput('query', endpoint.query, request.query),
-      body: endpoint.body && parseInput('body', endpoint.body, request.body),
-      session,
-      getClientAddress: () => request.ip,
-    });
+    const callHandler = (): unknown =>
+      handle({
+        params: endpoint.params && parseInput('params', endpoint.params, request.params),
+        query: endpoint.query && parseInput('query', endpoint.query, request.query),
+        body: endpoint.body && parseInput('body', endpoint.body, request.body),
+        session,
+        getClientAddress: () => request.ip,
+      });
+    const result = await (runWithinBudget && session
+      ? runWithinBudget(session.accreditationHash, callHandler)
+      : callHandler());
     await sendResult(endpoint, result, request, response);
   };
 }

@@ -90,6 +90,7 @@ export const ASSISTANT_ENDPOINTS = {
     body: requestSchema,
     maxBodyBytes: 512 * 1024,
     rateLimit: { requestCount: 60, windowSeconds: 60 },
+    computeMsPerMinute: 6000,
     response: replySchema,
     problems: [EXTRACT_TOO_COMPLEX],
   }),
