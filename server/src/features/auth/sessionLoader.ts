@@ -1,7 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import type pg from 'pg';
 
 import type { Session } from './sessionStore';
+
+const MIN_QUERY_INTERVAL_MS = 5;
 
 /** A prepared statement, since it is the server's most frequent query. */
 const SELECT_SESSIONS = {
@@ -15,15 +17,18 @@ const SELECT_SESSIONS = {
 type SessionLoader = (tokenHash: string) => Promise<Session | undefined>;
 
 /**
- * Riders poll less often than cached sessions expire, so most requests need a lookup. The lookups
- * of one event loop iteration share a query, which makes each cheaper as the load rises.
+ * Riders poll less often than cached sessions expire, so most requests need a lookup. Lookups that
+ * arrive within `MIN_QUERY_INTERVAL_MS` share a query, which makes each cheaper as the load rises.
  */
 export function createSessionLoader(pool: pg.Pool): SessionLoader {
   const pendingHashes: string[] = [];
   let pendingBatch: Promise<Map<string, Session>> | undefined;
+  let nextQueryAtMs = 0;
 
   async function loadBatch(): Promise<Map<string, Session>> {
-    await setImmediate();
+    const delayMs = nextQueryAtMs - performance.now();
+    await (delayMs > 0 ? sleep(delayMs) : setImmediate());
+    nextQueryAtMs = performance.now() + MIN_QUERY_INTERVAL_MS;
     pendingBatch = undefined;
     const { rows } = await pool.query<Session>({
       ...SELECT_SESSIONS,
