@@ -20,6 +20,14 @@ it('reads back the feed, with its accents and emoji', async () => {
   expect((await readFeedCache())!.feed.notices[0]!.text_fr).toBe('Tour de l’Œuf 🚌');
 });
 
+it('reads back a feed that is large enough to be compressed', async () => {
+  const noticeText = 'Œuf 🚌'.repeat(200_000);
+
+  await writeFeedCache(createSnapshot('first', noticeText), signal);
+
+  expect((await readFeedCache())!.feed.notices[0]!.text_fr).toBe(noticeText);
+});
+
 it("stores a 7 MB feed within Android's 2 MB per item", async () => {
   const snapshot = createSnapshot('first');
   const serviceDays = Array.from({ length: 40_000 }, (_, index) => ({
