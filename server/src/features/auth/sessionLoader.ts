@@ -3,7 +3,7 @@ import type pg from 'pg';
 
 import type { Session } from './sessionStore';
 
-const MIN_QUERY_INTERVAL_MS = 5;
+const MIN_QUERY_INTERVAL_MS = 2;
 
 /** A prepared statement, since it is the server's most frequent query. */
 const SELECT_SESSIONS = {
