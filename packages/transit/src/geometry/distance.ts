@@ -25,6 +25,11 @@ export function getHeadingDegrees(from: Coordinates, to: Coordinates): number {
   return (Math.atan2(eastMeters, northMeters) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
+/** Returns the angle between two headings, from 0 to 180. */
+export function getAngleDegrees(firstDegrees: number, secondDegrees: number): number {
+  return Math.abs(((firstDegrees - secondDegrees + 540) % 360) - 180);
+}
+
 /** Moves `origin` by a short distance. */
 export function offsetCoordinates(
   origin: Coordinates,

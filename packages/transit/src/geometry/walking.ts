@@ -6,7 +6,7 @@ import { getDistanceMeters } from './distance';
 const WALKING_SPEED_MPS = 1.3;
 
 /** Beyond this distance the rider gets no walking advice. */
-export const MAX_WALKING_DISTANCE_METERS = 3000;
+const MAX_WALKING_DISTANCE_METERS = 3000;
 
 export interface Walk {
   stop: Stop;

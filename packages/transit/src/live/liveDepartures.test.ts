@@ -69,7 +69,8 @@ it('estimates the final stop of a loop for a bus past its third stop', () => {
 });
 
 it('predicts no departure from the first stop before the planned time', () => {
-  const shortLine = createTestTimetable([{}], { S1: [0], S2: [900], S3: [6000] });
+  const services = [{ firstDeparture: '10:00' }];
+  const shortLine = createTestTimetable([{ services }], { S1: [0], S2: [900], S3: [6000] });
   const reports = [{ time: '09:50', eastMeters: 0, nextStopId: 'S2' }];
 
   expect(listAtS2('09:50', reports, shortLine)[0]).toBe('10:03 live');

@@ -3,7 +3,7 @@ import { MS_PER_MINUTE, MS_PER_SECOND } from '../common/time';
 import type { Direction, SegmentTimes, VehiclePosition } from '../records';
 import { estimateArrivalsMs } from './eta';
 import { getDelayMs } from './tripMatching';
-import { getProgressTimeMs } from './vehicleMatching';
+import { getProgressTimeMs, isMatchCurrent } from './vehicleMatching';
 import { getRouteGeometry, getTripList, type Timetable } from '../schedule/timetable';
 import { findTripByStart, findTripIndex, type Trip } from '../schedule/trips';
 
@@ -102,10 +102,8 @@ function estimateVehicle(
 
 export function createLiveState(timetable: Timetable, input: LiveInput): LiveState {
   const vehicles = input.vehicles.filter(
-    ({ lineId, directionId, nextStopId, nextStopIndex }) =>
-      timetable.linesById.get(lineId)?.isGeolocated &&
-      // A position that was matched against another version of the timetable is ignored.
-      timetable.directionsById.get(directionId)?.stopIds[nextStopIndex] === nextStopId,
+    (vehicle) =>
+      timetable.linesById.get(vehicle.lineId)?.isGeolocated && isMatchCurrent(timetable, vehicle),
   );
   const vehiclesByDirectionId = groupBy(vehicles, ({ directionId }) => directionId);
   const completedTripsByDirectionId = groupBy(

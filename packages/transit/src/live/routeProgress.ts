@@ -5,11 +5,11 @@ import type { Coordinates } from '../records';
 
 /** Within this distance along the route, a bus is at a stop. */
 export const STOP_RADIUS_METERS = 50;
+export const GPS_NOISE_METERS = 30;
 
 const LAYOVER_RADIUS_METERS = 150;
 const MAX_SHAPE_OFFSET_METERS = 150;
 const MIN_STRAIGHT_ROUTE_TOLERANCE_METERS = 500;
-const GPS_NOISE_METERS = 30;
 const MAX_SPEED_MPS = 35;
 
 /** Costs are in meters of offset from the route. */
@@ -67,6 +67,14 @@ function getNextStopIndex({ stopDistancesMeters }: RouteGeometry, distanceMeters
   return Math.min(index, stopDistancesMeters.length - 1);
 }
 
+/** True near enough to the first stop for a parking bay or a GPS error to explain the distance. */
+export function isInLayoverArea(route: RouteGeometry, distanceMeters: number): boolean {
+  return (
+    distanceMeters - getElement(route.stopDistancesMeters, 0) <= LAYOVER_RADIUS_METERS &&
+    getNextStopIndex(route, distanceMeters) <= 1
+  );
+}
+
 function getAdvanceCost(advanceMeters: number, elapsedSeconds: number): number {
   const excessMeters = Math.max(0, advanceMeters - MAX_SPEED_MPS * elapsedSeconds);
   const cost = Math.min(MAX_JUMP_COST, COST_PER_METER_ADVANCED * advanceMeters + excessMeters);
@@ -90,9 +98,17 @@ function rateMove(
   const noiseCost = Math.max(0, -advanceMeters - GPS_NOISE_METERS);
   const lengthMeters = getElement(route.pointDistancesMeters, -1);
   const restartCost = getAdvanceCost(lengthMeters + advanceMeters, previous.elapsedSeconds);
-  return noiseCost <= restartCost
-    ? { distanceMeters: previous.distanceMeters, isRestart: false, cost: noiseCost }
-    : { distanceMeters, isRestart: true, cost: restartCost };
+  if (noiseCost > restartCost) return { distanceMeters, isRestart: true, cost: restartCost };
+
+  // Noise moves no bus backwards, except one that is found at its first stop again.
+  const hasReturned =
+    getNextStopIndex(route, distanceMeters) === 0 &&
+    getNextStopIndex(route, previous.distanceMeters) > 0;
+  return {
+    distanceMeters: hasReturned ? distanceMeters : previous.distanceMeters,
+    isRestart: false,
+    cost: noiseCost,
+  };
 }
 
 /** Locates a bus along `route`, preferring continuity with `previous`; null when it is off it. */
@@ -122,5 +138,7 @@ export function locateProgress(route: RouteGeometry, query: ProgressQuery): Rout
   // A tracker names the second stop while the bus still waits at the first.
   if (nextStopIndex === 0) return { distanceMeters, nextStopIndex, isRestart };
   const hintedIndex = findMinimum(hintedStopIndexes, (index) => Math.abs(index - nextStopIndex));
-  return { distanceMeters, nextStopIndex: Math.max(nextStopIndex, hintedIndex ?? 0), isRestart };
+  // A hint further ahead is a tracker's error, and would hide the bus from the stops in between.
+  const isHintAhead = hintedIndex === nextStopIndex + 1;
+  return { distanceMeters, nextStopIndex: isHintAhead ? hintedIndex : nextStopIndex, isRestart };
 }

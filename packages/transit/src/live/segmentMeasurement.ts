@@ -5,7 +5,7 @@ import type { VehiclePosition } from '../records';
 import { STOP_RADIUS_METERS } from './routeProgress';
 
 /** A segment's travel time is estimated from this many most recent observations. */
-export const SEGMENT_SAMPLE_COUNT = 7;
+const SEGMENT_SAMPLE_COUNT = 7;
 
 /** A longer gap between two positions discards the segment being timed. */
 const MAX_REPORT_GAP_MS = 2 * MS_PER_MINUTE;

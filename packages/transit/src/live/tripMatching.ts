@@ -2,6 +2,7 @@ import { findMinimum, getElement } from '../common/arrays';
 import { MS_PER_MINUTE } from '../common/time';
 import { locateInterval, type RouteGeometry } from '../geometry/route';
 import type { VehiclePosition } from '../records';
+import { isInLayoverArea } from './routeProgress';
 import { getPlannedTimeMs, getTripsBetween, type Trip, type TripList } from '../schedule/trips';
 
 const MAX_LATENESS_MS = 60 * MS_PER_MINUTE;
@@ -12,12 +13,13 @@ const EARLINESS_WEIGHT = 4;
 const MAX_WAITING_LATENESS_MS = 5 * MS_PER_MINUTE;
 const MAX_WAITING_EARLINESS_MS = 30 * MS_PER_MINUTE;
 
-export interface MatchQuery {
+interface MatchQuery {
   directionId: string;
   tripList: TripList;
   route: RouteGeometry;
   timeMs: number;
   distanceMeters: number;
+  nextStopIndex: number;
   /** Every known vehicle, with no trip on the one being matched. */
   vehicles: readonly VehiclePosition[];
 }
@@ -51,7 +53,7 @@ function getClaimedStartsMs(
 }
 
 /** Matches a bus that has left its first stop. It may take a trip from a bus that still waits. */
-export function matchDepartedBus(query: MatchQuery): Trip | undefined {
+function matchDepartedBus(query: MatchQuery): Trip | undefined {
   const { tripList, route, timeMs } = query;
   const claimedStartsMs = getClaimedStartsMs(query, ({ nextStopIndex }) => nextStopIndex > 0);
   const candidates = getTripsBetween(
@@ -71,7 +73,7 @@ export function matchDepartedBus(query: MatchQuery): Trip | undefined {
  * Matches a bus that waits at its first stop, provisionally. It keeps `currentTrip`, however late,
  * until the following trip is due; otherwise it takes the next unclaimed trip.
  */
-export function matchWaitingBus(query: MatchQuery, currentTrip?: Trip): Trip | undefined {
+function matchWaitingBus(query: MatchQuery, currentTrip?: Trip): Trip | undefined {
   const { tripList, timeMs } = query;
   const claimedStartsMs = getClaimedStartsMs(query, () => true);
   const isUnclaimed = ({ startMs }: Trip): boolean => !claimedStartsMs.has(startMs);
@@ -85,4 +87,20 @@ export function matchWaitingBus(query: MatchQuery, currentTrip?: Trip): Trip | u
     timeMs - MAX_WAITING_LATENESS_MS,
     timeMs + MAX_WAITING_EARLINESS_MS,
   ).find(isUnclaimed);
+}
+
+/** Matches a bus that held `currentTrip`. In the layover area it waits until its trip is due. */
+export function matchTrip(
+  query: MatchQuery,
+  currentTrip: Trip | undefined,
+): { trip: Trip | undefined; isWaiting: boolean } {
+  const { route, timeMs, distanceMeters, nextStopIndex } = query;
+  if (nextStopIndex === 0) return { trip: matchWaitingBus(query, currentTrip), isWaiting: true };
+
+  const departedTrip = matchDepartedBus(query);
+  const heldTrip = currentTrip ?? departedTrip;
+  const isDue = heldTrip !== undefined && heldTrip.startMs <= timeMs;
+  return isDue || !isInLayoverArea(route, distanceMeters)
+    ? { trip: departedTrip, isWaiting: false }
+    : { trip: matchWaitingBus(query, heldTrip), isWaiting: true };
 }

@@ -63,6 +63,49 @@ it('moves the position of a bus that leaves its shape', () => {
   expect(vehicle?.offRouteSince).toBe('2026-11-03T10:03:00.000Z');
 });
 
+it('ignores a reported next stop that is several stops ahead', () => {
+  const stops = { S1: [0], S2: [3000], S3: [6000], S4: [9000] };
+  const longLine = createTestTimetable([{ stopIds: ['S1', 'S2', 'S3', 'S4'] }], stops);
+
+  const [vehicle] = matchReports(longLine, [{ time: '10:05', eastMeters: 1500, nextStopId: 'S4' }]);
+
+  expect(vehicle?.nextStopId).toBe('S2');
+});
+
+it('keeps the next stop and the trip when an import removes an earlier stop', () => {
+  const stops = { S1: [0], S2: [1000], S3: [3000], S4: [6000] };
+  const before = createTestTimetable([{ stopIds: ['S1', 'S2', 'S3', 'S4'] }], stops);
+  const after = createTestTimetable([{ stopIds: ['S1', 'S3', 'S4'] }], stops);
+  const stored = matchReports(before, [{ time: '10:13', eastMeters: 1500 }]);
+
+  const [vehicle] = matchReports(after, [{ time: '10:13:20', eastMeters: 1600 }], stored);
+
+  expect(vehicle).toMatchObject({ nextStopId: 'S3', tripStartAt: '2026-11-03T10:00:00.000Z' });
+});
+
+describe('near the first stop', () => {
+  it.each([
+    ['that was waiting', [{ time: '09:54', eastMeters: 0 }]],
+    ['that reports for the first time', []],
+  ])('keeps a bus %s there until its trip is due', (_, earlierReports) => {
+    const reports = [...earlierReports, { time: '09:58', eastMeters: 90 }];
+
+    expect(matchReports(timetable, reports)).toMatchObject([
+      { nextStopId: 'S1', tripStartAt: '2026-11-03T10:00:00.000Z' },
+    ]);
+  });
+
+  it('returns a late bus to the stop after a GPS error', () => {
+    const vehicles = matchReports(timetable, [
+      { time: '10:04:00', eastMeters: 0 },
+      { time: '10:07:00', eastMeters: 90 },
+      { time: '10:07:20', eastMeters: 5 },
+    ]);
+
+    expect(vehicles).toMatchObject([{ nextStopId: 'S1', tripStartAt: '2026-11-03T10:00:00.000Z' }]);
+  });
+});
+
 describe('when outbound and return share a road', () => {
   const shape = encodeShape([0, 0], [3000, 0], [3000, 10], [0, 10]);
   const loop = createTestTimetable([{ stopIds: ['S1', 'S2', 'S1'], shape }]);

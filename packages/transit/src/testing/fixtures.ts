@@ -102,8 +102,12 @@ export interface ReportFixture {
 }
 
 /** Matches `reports` in order, as the server does, and returns each vehicle's last position. */
-export function matchReports(timetable: Timetable, reports: ReportFixture[]) {
-  const vehicles = new Map<string, VehiclePosition>();
+export function matchReports(
+  timetable: Timetable,
+  reports: ReportFixture[],
+  storedVehicles: VehiclePosition[] = [],
+) {
+  const vehicles = new Map(storedVehicles.map((vehicle) => [vehicle.vehicleId, vehicle]));
   for (const fixture of reports) {
     const { vehicleId = 'bus-1', directionId = 'L1-out', nextStopId } = fixture;
     const direction = timetable.directionsById.get(directionId)!;

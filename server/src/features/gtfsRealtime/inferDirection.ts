@@ -1,11 +1,13 @@
 import {
   type Direction,
+  getAngleDegrees,
   getDistanceMeters,
   getHeadingDegrees,
   getPointAlongRoute,
   getRouteGeometry,
   getTripList,
   getTripsBetween,
+  GPS_NOISE_METERS,
   locateProgress,
   MS_PER_MINUTE,
   type Timetable,
@@ -13,7 +15,6 @@ import {
 
 import type { FeedVehicle } from './fetchVehicles';
 
-const MIN_MOVEMENT_METERS = 30;
 const MAX_MOVEMENT_AGE_MS = 2 * MS_PER_MINUTE;
 const MAX_HEADING_DIFFERENCE_DEGREES = 90;
 const SCHEDULE_TOLERANCE_MS = 20 * MS_PER_MINUTE;
@@ -33,7 +34,7 @@ function getVehicleHeading({ vehicle, previousVehicle }: DirectionQuery): number
     previousVehicle !== undefined &&
     vehicle.timeMs > previousVehicle.timeMs &&
     vehicle.timeMs - previousVehicle.timeMs <= MAX_MOVEMENT_AGE_MS &&
-    getDistanceMeters(previousVehicle, vehicle) >= MIN_MOVEMENT_METERS;
+    getDistanceMeters(previousVehicle, vehicle) >= GPS_NOISE_METERS;
   return (
     vehicle.bearingDegrees ?? (hasMoved ? getHeadingDegrees(previousVehicle, vehicle) : undefined)
   );
@@ -63,8 +64,7 @@ export function inferDirection(timetable: Timetable, query: DirectionQuery): Dir
     direction.stopIds.some((stopId) => stopId === vehicle.stopId);
   const matchesHeading: Predicate = ({ point }) =>
     headingDegrees !== undefined &&
-    Math.abs(((headingDegrees - point.headingDegrees + 540) % 360) - 180) <
-      MAX_HEADING_DIFFERENCE_DEGREES;
+    getAngleDegrees(headingDegrees, point.headingDegrees) < MAX_HEADING_DIFFERENCE_DEGREES;
   const isStoredDirection: Predicate = ({ direction }) => direction.id === storedDirectionId;
   const isInService: Predicate = ({ direction }) => {
     const tripList = getTripList(timetable, direction.id);

@@ -100,7 +100,7 @@ export function createPoller(
 
 export function startGtfsRealtimePolling(context: AppContext, url: string): BackgroundTask {
   return startPeriodicTask({
-    name: 'pollGtfsRealtime',
+    name: 'poll GTFS-Realtime',
     intervalMs: CLAIM_INTERVAL_MS,
     logger: context.logger,
     run: createPoller(context, url),
