@@ -81,6 +81,22 @@ it('marks the last trip of a service date and continues on the next', () => {
   ]);
 });
 
+describe('on a line that runs all night', () => {
+  function getNightDepartures(lastDeparture: string) {
+    const band = { firstDeparture: '00:00', lastDeparture };
+    const timetable = createTestTimetable([{ services: [band, { ...band, date: TOMORROW }] }]);
+    return getTestDepartures(timetable, { stopIndex: 0, time: '23:30', limit: 3 });
+  }
+
+  it('does not mark the trip before midnight as the last', () => {
+    expect(getNightDepartures('23:40')[0]?.isLast).toBe(false);
+  });
+
+  it('lists 24:00 and the next 00:00 once', () => {
+    expect(getNightDepartures('24:00').map(formatTime)).toEqual(['23:40', '00:00', '00:20']);
+  });
+});
+
 it('does not mark the last short-turn trip while a full trip follows it', () => {
   const timetable = createTestTimetable([
     { stopIds: ['S1', 'S2'], services: [createSingleTrip('09:10')] },

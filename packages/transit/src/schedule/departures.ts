@@ -1,5 +1,5 @@
 import { getElement } from '../common/arrays';
-import { getDateStartMs, MS_PER_HOUR, MS_PER_MINUTE } from '../common/time';
+import { getDateStartMs, MS_PER_MINUTE } from '../common/time';
 import type { LiveState, VehicleEstimate } from '../live/liveState';
 import type { VehiclePosition } from '../records';
 import { getDayTrips } from './serviceSummary';
@@ -10,7 +10,7 @@ import {
   type Schedule,
   type StopCall,
 } from './timetable';
-import { findTripIndex, getPlannedTimeMs, type Trip } from './trips';
+import { findTripIndex, getPlannedTimeMs, MAX_SERVICE_GAP_MS, type Trip } from './trips';
 
 /** A scheduled departure stays listed, as "Now", until its minute has passed. */
 const SCHEDULED_GRACE_MS = MS_PER_MINUTE - 1;
@@ -133,7 +133,9 @@ export function getArrivalMs(departure: Departure, stopIndex: number): number {
 export function isInServiceDay(departure: Departure, timeMs: number): boolean {
   const { trip } = departure;
   return (
-    !trip || departure.timeMs - timeMs <= MS_PER_HOUR || getDateStartMs(trip.serviceDate) <= timeMs
+    !trip ||
+    departure.timeMs - timeMs <= MAX_SERVICE_GAP_MS ||
+    getDateStartMs(trip.serviceDate) <= timeMs
   );
 }
 

@@ -1,6 +1,9 @@
 import { findPartitionIndex, getElement } from '../common/arrays';
-import { convertMinutesToMs, getEventTimeMs } from '../common/time';
+import { convertMinutesToMs, getEventTimeMs, MS_PER_HOUR } from '../common/time';
 import type { ServiceDay } from '../records';
+
+/** A service that has another departure within this time continues through midnight. */
+export const MAX_SERVICE_GAP_MS = MS_PER_HOUR;
 
 export interface Trip {
   /** The date on which the trip's service started, which may precede the date of `startMs`. */
@@ -8,7 +11,7 @@ export interface Trip {
   /** Planned departure from the first stop. */
   startMs: number;
   stopOffsetsMs: readonly number[];
-  /** True for the direction's last trip of `serviceDate`. */
+  /** True for the direction's last trip of `serviceDate`, unless its service continues. */
   isLast: boolean;
 }
 
@@ -19,8 +22,22 @@ export interface TripList {
   maxDurationMs: number;
 }
 
+/** One date's 24:00 and the next date's 00:00 are the same trip. */
+function isRepeatedTrip(trip: Trip, previousTrip: Trip | undefined): boolean {
+  return trip.startMs === previousTrip?.startMs && trip.serviceDate !== previousTrip.serviceDate;
+}
+
+function markLastTrips(trips: readonly Trip[]): void {
+  const lastIndexByDate = new Map<string, number>();
+  trips.forEach(({ serviceDate }, index) => lastIndexByDate.set(serviceDate, index));
+  for (const index of lastIndexByDate.values()) {
+    const trip = getElement(trips, index);
+    trip.isLast = (trips[index + 1]?.startMs ?? Infinity) - trip.startMs > MAX_SERVICE_GAP_MS;
+  }
+}
+
 export function expandTrips(serviceDays: readonly ServiceDay[]): TripList {
-  const trips: Trip[] = [];
+  const allTrips: Trip[] = [];
   let maxDurationMs = 0;
   for (const serviceDay of serviceDays) {
     const { date: serviceDate } = serviceDay;
@@ -30,15 +47,13 @@ export function expandTrips(serviceDays: readonly ServiceDay[]): TripList {
     // A single trip may have a zero headway.
     const headwayMs = convertMinutesToMs(serviceDay.headwayMin) || Infinity;
     for (let startMs = firstMs; startMs <= lastMs; startMs += headwayMs) {
-      trips.push({ serviceDate, startMs, stopOffsetsMs, isLast: false });
+      allTrips.push({ serviceDate, startMs, stopOffsetsMs, isLast: false });
     }
     maxDurationMs = Math.max(maxDurationMs, getElement(stopOffsetsMs, -1));
   }
-  trips.sort((first, second) => first.startMs - second.startMs);
-
-  const lastTripByDate = new Map<string, Trip>();
-  for (const trip of trips) lastTripByDate.set(trip.serviceDate, trip);
-  for (const trip of lastTripByDate.values()) trip.isLast = true;
+  allTrips.sort((first, second) => first.startMs - second.startMs);
+  const trips = allTrips.filter((trip, index) => !isRepeatedTrip(trip, allTrips[index - 1]));
+  markLastTrips(trips);
   return { trips, maxDurationMs };
 }
 
