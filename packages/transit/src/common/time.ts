@@ -75,6 +75,11 @@ export function getMinutesUntil(timeMs: number, nowMs: number): number {
   return Math.max(0, Math.ceil(seconds / SECONDS_PER_MINUTE));
 }
 
+/** Returns the difference between two times as clocks show them, that is without their seconds. */
+export function getClockMinutesBetween(startMs: number, endMs: number): number {
+  return Math.floor(endMs / MS_PER_MINUTE) - Math.floor(startMs / MS_PER_MINUTE);
+}
+
 export function getCountdown(timeMs: number, nowMs: number): Countdown {
   const minutes = getMinutesUntil(timeMs, nowMs);
   if (minutes === 0) return { kind: 'now' };

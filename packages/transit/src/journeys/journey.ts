@@ -11,7 +11,7 @@ import {
 import type { Schedule } from '../schedule/timetable';
 
 export const MIN_CHANGE_MINUTES = 3;
-export const MAX_CHANGE_WAIT_MS = 2 * MS_PER_HOUR;
+const MAX_CHANGE_WAIT_MS = 2 * MS_PER_HOUR;
 
 export interface JourneyLeg {
   departure: Departure;
@@ -25,6 +25,11 @@ export interface Journey {
   footpath: Footpath | null;
   departureMs: number;
   arrivalMs: number;
+}
+
+/** Returns the minutes that a change needs; `footpath` is null for a change at one stop. */
+export function getRequiredChangeMinutes(footpath: Footpath | null): number {
+  return Math.max(MIN_CHANGE_MINUTES, footpath?.walkingMinutes ?? 0);
 }
 
 function createLeg(departure: Departure, alightStopIndex: number): JourneyLeg {
@@ -52,7 +57,7 @@ export function findBestChangeJourney(
   let bestWalkMeters = Infinity;
 
   for (const { alightStopIndex, footpath, finalRide } of changes) {
-    const changeMinutes = Math.max(MIN_CHANGE_MINUTES, footpath?.walkingMinutes ?? 0);
+    const changeMinutes = getRequiredChangeMinutes(footpath);
     const fromMs = getArrivalMs(departure, alightStopIndex) + changeMinutes * MS_PER_MINUTE;
     if (fromMs > maxArrivalMs) continue;
     const toMs = Math.min(maxArrivalMs, fromMs + MAX_CHANGE_WAIT_MS);

@@ -1,5 +1,5 @@
 import type { Footpath } from './footpaths';
-import { MIN_CHANGE_MINUTES, type Journey, type JourneyLeg } from './journey';
+import { getRequiredChangeMinutes, type Journey, type JourneyLeg } from './journey';
 import { getElement } from '../common/arrays';
 import { MS_PER_MINUTE } from '../common/time';
 import {
@@ -55,11 +55,6 @@ export interface JourneyDetail {
   changeMinutes: number | null;
   /** True when the second bus has left, or leaves before the change can be made. */
   isChangeAtRisk: boolean;
-}
-
-/** Returns the difference between two times as clocks show them, that is without their seconds. */
-export function getClockMinutesBetween(startMs: number, endMs: number): number {
-  return Math.floor(endMs / MS_PER_MINUTE) - Math.floor(startMs / MS_PER_MINUTE);
 }
 
 function createLegReference({ departure, alightStopIndex }: JourneyLeg): LegReference {
@@ -127,7 +122,7 @@ export function resolveJourney(
   }
   const changeMinutes =
     secondLeg.departure && Math.floor((secondLeg.departure.timeMs - arrivalMs) / MS_PER_MINUTE);
-  const requiredMinutes = Math.max(MIN_CHANGE_MINUTES, footpath?.walkingMinutes ?? 0);
-  const isChangeAtRisk = changeMinutes === null || changeMinutes < requiredMinutes;
+  const isChangeAtRisk =
+    changeMinutes === null || changeMinutes < getRequiredChangeMinutes(footpath);
   return { legs, footpath, changeMinutes, isChangeAtRisk };
 }
