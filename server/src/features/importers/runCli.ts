@@ -10,6 +10,7 @@ import { exportAirportTrips } from './exportAirportTrips';
 import { getStatus } from './getStatus';
 import { type GtfsOptions, importGtfs } from './gtfs/importGtfs';
 import { ImportError } from './importErrors';
+import { listDirections } from './listDirections';
 import { type ImportContext, type ImportOptions, runImport } from './runImport';
 import { importTimetable } from './timetable/importTimetable';
 import type { Clock } from '../../common/clock';
@@ -114,6 +115,10 @@ function createProgram({ openEnvironment, output }: CliDependencies): Command {
     .command('get-status')
     .description('print days covered, silent trackers and unconfirmed airport trips')
     .action(() => printResult(getStatus));
+  program
+    .command('list-directions')
+    .description('print the line and direction ids that trackers report')
+    .action(() => printResult(listDirections));
   return program;
 }
 

@@ -1,5 +1,6 @@
 import { type Insertable, sql } from 'kysely';
 
+import { splitIntoBatches } from '../../common/batches';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 
@@ -17,11 +18,10 @@ export async function insertRows<TTable extends keyof Tables>(
   table: TTable,
   rows: Required<Insertable<Tables[TTable]>>[],
 ): Promise<void> {
-  for (let index = 0; index < rows.length; index += INSERT_BATCH_ROW_COUNT) {
-    const json = JSON.stringify(rows.slice(index, index + INSERT_BATCH_ROW_COUNT));
+  for (const batch of splitIntoBatches(rows, INSERT_BATCH_ROW_COUNT)) {
     await sql`
       INSERT INTO ${sql.table(table)}
-      SELECT * FROM json_populate_recordset(NULL::${sql.table(table)}, ${json})
+      SELECT * FROM json_populate_recordset(NULL::${sql.table(table)}, ${JSON.stringify(batch)})
     `.execute(database);
   }
 }

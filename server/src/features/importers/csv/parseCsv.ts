@@ -60,7 +60,7 @@ function findHeader(text: string, columns: string[]): Header | undefined {
   );
 }
 
-function listHeaderFaults(header: Header, schema: z.ZodObject): string[] {
+function listHeaderErrors(header: Header, schema: z.ZodObject): string[] {
   return Object.entries(schema.shape).flatMap(([column, field]) => {
     const columnKey = getColumnKey(column);
     const count = header.keys.filter((key) => key === columnKey).length;
@@ -129,8 +129,8 @@ export function parseCsv<TSchema extends z.ZodObject>(
   const columns = Object.keys(schema.shape);
   const header = findHeader(text, columns);
   if (!header) errors.throwWith(`${fileName}: the file is empty; expected ${columns.join(', ')}`);
-  const headerFaults = listHeaderFaults(header, schema);
-  if (headerFaults.length > 0) errors.throwWith(`${fileName}: ${headerFaults.join('; ')}`);
+  const headerErrors = listHeaderErrors(header, schema);
+  if (headerErrors.length > 0) errors.throwWith(`${fileName}: ${headerErrors.join('; ')}`);
 
   const parseRow = createRowParser(header, schema, errors);
   const idIndex = header.keys.indexOf(getColumnKey(getElement(columns, 0)));

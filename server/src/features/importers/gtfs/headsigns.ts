@@ -22,14 +22,15 @@ function listQualifiers(stopNames: string[], mainNames: string[]): string[] {
 export function distinguishHeadsigns<T extends NamedPattern>(patterns: T[]): T[] {
   const usedHeadsigns = new Set(patterns.map(({ headsign }) => headsign));
   return patterns.map((pattern) => {
-    const namesakes = patterns.filter(({ headsign }) => headsign === pattern.headsign);
-    const mainPattern = getElement(namesakes, 0);
+    const sameHeadsignPatterns = patterns.filter(({ headsign }) => headsign === pattern.headsign);
+    const mainPattern = getElement(sameHeadsignPatterns, 0);
     if (pattern === mainPattern) return pattern;
 
     const qualifiers = listQualifiers(pattern.stopNames, mainPattern.stopNames);
-    const numberedQualifier = [...qualifiers.slice(0, 1), namesakes.indexOf(pattern) + 1].join(
-      ', ',
-    );
+    const numberedQualifier = [
+      ...qualifiers.slice(0, 1),
+      sameHeadsignPatterns.indexOf(pattern) + 1,
+    ].join(', ');
     const headsign =
       qualifiers
         .map((qualifier) => `${pattern.headsign} (${qualifier})`)

@@ -27,7 +27,7 @@ export function findStopOffShape(stops: Stop[], shape: string): Stop | undefined
   });
 }
 
-function findOffsetFault(offsets: number[], stopCount: number): string | undefined {
+function findOffsetError(offsets: number[], stopCount: number): string | undefined {
   if (offsets.length !== stopCount) return `has ${offsets.length} items for ${stopCount} stops`;
   if (offsets[0] !== 0) return 'does not start with 0';
   const index = offsets.findIndex((offset, index) => offset < (offsets[index - 1] ?? 0));
@@ -36,10 +36,10 @@ function findOffsetFault(offsets: number[], stopCount: number): string | undefin
 
 function checkOffsets(draft: TimetableDraft, errors: ErrorCollector): void {
   const checkList = (location: RowLocation, offsets: number[], stopCount: number): void => {
-    const fault = findOffsetFault(offsets, stopCount);
-    if (!fault) return;
+    const reason = findOffsetError(offsets, stopCount);
+    if (!reason) return;
     const value = offsets.map((seconds) => seconds / SECONDS_PER_MINUTE).join('|');
-    errors.addCellError(location, 'stop_offsets_min', value, fault);
+    errors.addCellError(location, 'stop_offsets_min', value, reason);
   };
   for (const { location, stopOffsetsSeconds, stopIds } of draft.directions) {
     checkList(location, stopOffsetsSeconds, stopIds.length);
