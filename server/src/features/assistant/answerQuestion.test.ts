@@ -77,6 +77,20 @@ describe('names', () => {
     expect(getAnswer(network, 'next A from the zoo')).not.toContain('B to Mill');
   });
 
+  it('reads a headsign after "to" as the destination, not as the line named after it', () => {
+    const extract = createExtract(
+      createNetwork({ name: 'Mill – Downtown', stops: { Mill: 0, Quay: 10 } }),
+    );
+    extract.lines[0]!.directions[0]!.headsign = 'Downtown';
+
+    const { answer } = answerQuestion(
+      { question: 'next bus from the mill to downtown', locale: 'en', extract },
+      NOW_MS,
+    );
+
+    expect(answer).toBe('Take L1 at 11:00 from Mill. Get off at Quay at 11:10.');
+  });
+
   it('asks which line when a number fits two', () => {
     const network = createNetwork(
       { id: 'B2', stops: { Zoo: 0, Quay: 10 } },

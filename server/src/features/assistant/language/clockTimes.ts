@@ -25,6 +25,12 @@ const MINUTES_BY_FRACTION: Record<string, number> = {
   'et quart': 15,
   'moins le quart': -15,
   'moins quart': -15,
+  '5 past': 5,
+  '10 past': 10,
+  'moins 5': -5,
+  'moins 10': -10,
+  'moins 20': -20,
+  'moins vingt': -20,
 };
 const MINUTES_BY_NAMED_DELAY: Record<string, number> = {
   'an hour': 60,
@@ -53,6 +59,17 @@ const CLOCK_PATTERN = new RegExp(
     `(?<separator> ?(?:${HOUR_UNIT})|:| o ?clock)?(?: ?(?<minutes>\\d\\d)(?: ?(?:h|${MINUTE_UNIT}))?)?` +
     `(?: (?<suffix>${listKeys(MINUTES_BY_FRACTION)}))?(?: ?(?<meridiem>am|pm))?(?: ?ish)?(?= |$)(?! (?:${MINUTE_UNIT})\\b)`,
 );
+
+const TIME_WORDS = new Set(
+  [MINUTES_BY_FRACTION, MINUTES_BY_NAMED_DELAY, HOURS_BY_NAME]
+    .flatMap((record) => Object.keys(record))
+    .flatMap((phrase) => phrase.split(' ')),
+);
+
+/** True for a word such as "ten" or "moins", which must not be corrected to a keyword. */
+export function isTimeWord(word: string): boolean {
+  return TIME_WORDS.has(word) || convertNumberWord(word) !== word;
+}
 
 type Groups = Partial<Record<string, string>>;
 

@@ -14,9 +14,8 @@ export const INTENT_PHRASES = {
     premiere, premiers, premieres, 1er, 1ere, 1re, plus tot, commence, commencent, debut, demarre,
     a partir de quelle heure, a partir de quand, from what time`,
   last: `last, latest, final bus, final shuttle, final departure, how late, until when, till when,
-    until what time, till what time, stop running, stops running, stop for the night, last one, jusqu a quel heure,
-    
-    dernier, derniere, derniers, dernieres, plus tard, jusqu a quelle heure, jusqu a quand,
+    until what time, till what time, stop running, stops running, stop for the night, last one,
+    jusqu a quel heure, dernier, derniere, derniers, dernieres, plus tard, jusqu a quelle heure, jusqu a quand,
     jusqua quelle heure, jusqua quand`,
   timetable: `timetable, timetables, full timetable, full schedule, all day,
     time table, schedule, schedules, times, timings, hours, horaire,
@@ -44,8 +43,8 @@ export const INTENT_PHRASES = {
   route: `which line, what line, wich line, which lines, what lines, which bus, what bus, wich bus,
     which buses, what buses, which shuttle, what shuttle, which shuttles, what shuttles, which one,
     which route, what route, how, way, directions, itinerary, change, changes, transfer, connection,
-    serve, serves, serving, quelle ligne, quel ligne, kel ligne, quelles lignes, quel bus, kel bus,
-    quels bus, quelle bus, quelle navette, quel navette, kel navette, quelles navettes, comment,
+    serve, serves, serving, quelle ligne, quel ligne, kel ligne, kelle ligne, quelles lignes, quel bus, kel bus,
+    quels bus, quelle bus, quelle navette, quel navette, kel navette, kelle navette, quelles navettes, comment,
     cmt, comen, koman, itineraire, chemin, changer, change de, changement, correspondance, dessert,
     desservent, prends quoi, prend quoi, prendre quoi, quoi prendre, laquelle, lequel`,
   stopList: `stops, which stops, what stops, how many stops, terminus, last stop, first stop,
@@ -55,10 +54,10 @@ export const INTENT_PHRASES = {
 
 export const SYNTAX_PHRASES = {
   when: `when, whens, wen, what time, what s the time, quand, kan, qd, quelle heure, quel heure,
-    kel heure, a quelle heure, a quel heure, a kel heure, heure, time, eta`,
+    kel heure, kelle heure, a kelle heure, a quelle heure, a quel heure, a kel heure, heure, time, eta`,
   where: 'where, wheres, ou',
   vehicle: `bus, shuttle, departure, ride, trip, journey, service, transport, navette, depart, car,
-    trajet, passage, voyage, autobus`,
+    trajet, passage, voyage, autobus, brt`,
   vehicles:
     'buses, busses, shuttles, departures, trips, lines, navettes, departs, passages, lignes',
   line: 'line, route, ligne, number, numero, num, line no, ligne no, ligne n, bus no',
@@ -90,7 +89,8 @@ export const SYNTAX_PHRASES = {
   arrivalVerb: `arrive, arrives, arriving, arrival, reach, reaches, be at, be in, be there, to be,
     must be, get there, make it, arriver, arrivee, arrivent, etre, sois, rejoindre, atteindre`,
   departureVerb: `leave, leaves, leaving, depart from, departing, take, taking, catch, board, get on,
-    im, i m, i am, we re, we are, staying, standing, partir, pars, part, partent, partant, quitter,
+    im, i m, i am, we re, we are, staying, standing, land, lands, landing, atterris, atterrit,
+    partir, pars, part, partent, partant, quitter,
     quitte, prendre, prends, prend, monte, monter, suis, chui, chuis, jsuis, on est, sommes`,
   /** With a time it says when the rider is free to leave, and without one it asks for the last trip. */
   endVerb: 'finish, finishes, finished, end, ends, done, finit, finis, fini, finir, termine, fin',
@@ -103,7 +103,9 @@ export const SYNTAX_PHRASES = {
 export const DAY_PHRASES = {
   now: `now, right now, rn, asap, soon, right away, maintenant, mtn, mnt, tout de suite, bientot,
     immediatement, en ce moment`,
-  today: `today, 2day, todays, aujourd hui, aujourdhui, ajd, auj, ojd, du jour, this, ce, cet, cette`,
+  today: `today, 2day, todays, aujourd hui, aujourdhui, ajd, auj, ojd, du jour`,
+  /** Means today before a part of the day, and nothing in "this bus". */
+  demonstrative: 'this, ce, cet, cette',
   tomorrow:
     'tomorrow, tomorrows, tmrw, tmr, tmw, tmrow, tomoro, 2moro, 2morrow, demain, dmn, 2main',
   morning: 'morning, early, tot, matin, matinee, mat',

@@ -4,7 +4,8 @@ const SYNONYM_GROUPS = `airport aeroport, stadium stade, station gare, beach pla
   university universite uni, museum musee, park parc, harbour harbor port, gate porte, bridge pont,
   lake lac, tower tour, square place, garden gardens jardin, entrance entree, centre center, arena arene,
   north nord, south sud, west ouest, saint st, sainte ste, avenue ave av, boulevard blvd bd,
-  red rouge, blue bleu bleue, green vert verte, yellow jaune, purple violet violette, loop boucle`;
+  red rouge, blue bleu bleue, green vert verte, yellow jaune, purple violet violette, loop boucle,
+  big grand grande, small petit petite`;
 
 /** Index n holds the words for the number n. */
 const NUMBER_WORDS = `zero, one un une, two deux, three trois, four quatre, five cinq, six, seven sept,

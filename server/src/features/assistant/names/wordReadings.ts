@@ -1,4 +1,5 @@
 import type { NameIndex } from './nameIndex';
+import { isTimeWord } from '../language/clockTimes';
 import { findSimilarWords } from '../language/spelling';
 import { convertNumberWord, getSynonyms, isRedundantBefore } from '../language/synonyms';
 import { hasDigit, type Token } from '../language/tokens';
@@ -38,7 +39,8 @@ function readToken(token: Token, index: NameIndex): Reading[] {
   const synonyms = [word, convertNumberWord(word), ...getSynonyms(word)].filter((synonym) =>
     index.words.has(synonym),
   );
-  if (synonyms.length > 0 || isVocabularyWord(word)) return [{ ...reading, nameWords: synonyms }];
+  const isKnown = synonyms.length > 0 || isVocabularyWord(word) || isTimeWord(word);
+  if (isKnown) return [{ ...reading, nameWords: synonyms }];
 
   const similarNames = findSimilarWords(word, index.lexicon);
   const joinedWords = similarNames.errorCount > 1 && splitJoinedWords(word, index);

@@ -3,6 +3,7 @@ import { getTermMeaning, isKeyword, type Term } from './terms';
 import { WEEKDAY_WORDS } from '../language/keywords';
 
 const DAYS_PER_WEEK = 7;
+const PARTS_OF_DAY = ['morning', 'afternoon', 'evening', 'night'] as const;
 
 function getWeekdayOffset(terms: readonly Term[], termIndex: number, nowMs: number): number {
   const weekday = WEEKDAY_WORDS.findIndex((words) => words.includes(terms[termIndex]?.text ?? ''));
@@ -10,14 +11,6 @@ function getWeekdayOffset(terms: readonly Term[], termIndex: number, nowMs: numb
     terms[termIndex - 1]?.text === 'next' || terms[termIndex + 1]?.text === 'prochain';
   const dayOffset = (weekday - new Date(nowMs).getUTCDay() + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   return isNextWeek ? dayOffset + DAYS_PER_WEEK : dayOffset;
-}
-
-/** True for "this" or "ce" that does not introduce a part of the day, as in "this bus". */
-function isDemonstrative(term: Term, nextTerm: Term | undefined): boolean {
-  return (
-    ['this', 'ce', 'cet', 'cette'].includes(term.text) &&
-    !isKeyword(nextTerm, 'morning', 'afternoon', 'evening', 'night', 'weekday')
-  );
 }
 
 /** Returns the day that the question names; null when it names several or one outside the extract. */
@@ -29,7 +22,9 @@ export function findDay(
     switch (getTermMeaning(term)) {
       case 'today':
       case 'tonight':
-        return isDemonstrative(term, terms[termIndex + 1]) ? [] : 0;
+        return 0;
+      case 'demonstrative':
+        return isKeyword(terms[termIndex + 1], ...PARTS_OF_DAY) ? 0 : [];
       case 'tomorrow':
         return 1;
       case 'weekday':

@@ -60,6 +60,12 @@ function isCompoundName(terms: readonly Term[], first: Endpoint, second: Endpoin
   return nextTerm === second.marker && getTermMeaning(nextTerm) === 'of' && !first.term.isComplete;
 }
 
+/** True for "to the zoo and the quay", which lists two locations of one role. */
+function isEnumeration(terms: readonly Term[], { marker }: Endpoint): boolean {
+  const hasBetween = terms.some(({ text }) => /\b(between|entre)\b/.test(text));
+  return ['and', 'et'].includes(marker?.text ?? '') && !hasBetween;
+}
+
 /** True for "when does the bus arrive at the market?", which is asked by a rider who waits there. */
 function asksForPassage(terms: readonly Term[], marker: Term | undefined): boolean {
   const isAboutBus = hasMeaning(terms, 'vehicle') || hasKind(terms, 'line');
@@ -77,8 +83,8 @@ function getSingleRole(
   terms: readonly Term[],
   { marker, prepositionRole, verbRole }: Endpoint,
 ): Role {
-  // In "l'arrêt le plus proche du stade", "du" does not mean "from".
-  if (hasMeaning(terms, 'alight') && isKeyword(marker, 'of')) return 'destination';
+  // "L'arrêt le plus proche du stade" and "le stade, c'est quel arrêt" name no origin.
+  if (hasMeaning(terms, 'alight') && (!marker || isKeyword(marker, 'of'))) return 'destination';
   return asksForPassage(terms, marker) ? 'origin' : (prepositionRole ?? verbRole ?? 'origin');
 }
 
@@ -113,7 +119,8 @@ export function findEndpoints(terms: readonly Term[]): Endpoints | null {
   if (!first) return {};
   if (!second) return { [getSingleRole(terms, first)]: first.term };
   const hasSameRole = first.prepositionRole && first.prepositionRole === second.prepositionRole;
-  if (third || hasSameRole || isCompoundName(terms, first, second)) return null;
+  if (third || hasSameRole) return null;
+  if (isEnumeration(terms, second) || isCompoundName(terms, first, second)) return null;
   return isFirstTheOrigin(first, second)
     ? { origin: first.term, destination: second.term }
     : { origin: second.term, destination: first.term };

@@ -16,6 +16,7 @@ const KEYWORD_INTENTS = [
 const DAY_MEANINGS: Meaning[] = [
   'now',
   'today',
+  'demonstrative',
   'tomorrow',
   'weekday',
   'morning',

@@ -107,16 +107,22 @@ function matchTerm(
     return { kind: 'keyword', meaning: 'to', wordCount: 1 };
   const previousMeaning = getTermMeaning(previousTerm);
   const words = readings.map(({ word }) => word);
-  const isAfterPreposition = isPreposition(getTermMeaning(findMarker(precedingTerms)));
+  const marker = findMarker(precedingTerms);
+  const isAfterPreposition = isPreposition(getTermMeaning(marker));
 
   const time = previousMeaning === 'line' ? null : matchTime(words, isTimeMarker(previousTerm));
   const line = matchLine(readings, previousMeaning, index);
   const location = matchLocation(readings, isAfterPreposition, index.locationEntries);
   const headsign = isAfterPreposition ? matchLocation(readings, true, index.headsignEntries) : null;
   const phrase = matchPhrase(words);
+  // A line is often named after a headsign, which after "to" is the destination.
+  const isHeadsignPreferred =
+    isKeyword(marker, 'to', 'for', 'until') &&
+    headsign?.isComplete &&
+    headsign.wordCount === line?.wordCount;
   const matches: (TermMatch | null)[] = [
     time && { kind: 'time', ...time },
-    line && { kind: 'line', ...line },
+    line && !isHeadsignPreferred ? { kind: 'line', ...line } : null,
     location && { kind: 'location', ...location },
     headsign && { kind: 'location', ...headsign },
     phrase && { kind: 'keyword', ...phrase },

@@ -1,10 +1,4 @@
-import {
-  getDateStartMs,
-  getEventDate,
-  MS_PER_DAY,
-  MS_PER_HOUR,
-  MS_PER_MINUTE,
-} from '@tukki/transit';
+import { getDayStartMs, MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@tukki/transit';
 
 import type { DayOffset, Intent, TimeLimit, TimeRelation } from './query';
 import { findMarker, getTermMeaning, isKeyword, type Term } from './terms';
@@ -85,7 +79,7 @@ function resolveTime(
 ): number[] {
   if (expression.kind === 'delay') return [nowMs + expression.minutes * MS_PER_MINUTE];
 
-  const todayMs = getDateStartMs(getEventDate(nowMs));
+  const todayMs = getDayStartMs(nowMs);
   const timesOfDayMs = getTimesOfDayMs(expression, period);
   const getInstants = (offset: number): number[] =>
     timesOfDayMs.map((timeMs) => todayMs + offset * MS_PER_DAY + timeMs);
@@ -109,7 +103,7 @@ function getPeriodLimits(
   { startHour, endHour }: Period,
   { intent, dayOffset, nowMs }: TimeContext,
 ): TimeLimit[] {
-  const todayMs = getDateStartMs(getEventDate(nowMs));
+  const todayMs = getDayStartMs(nowMs);
   const isOverToday = endHour !== null && nowMs >= todayMs + endHour * MS_PER_HOUR;
   const dayMs = todayMs + (dayOffset ?? Number(isOverToday)) * MS_PER_DAY;
   if (intent === 'last') {
@@ -134,10 +128,12 @@ export function findTimeLimits(terms: readonly Term[], context: TimeContext): Ti
   if (!timeTerm) return period ? getPeriodLimits(period, context) : [];
 
   const relation = getRelation(terms.slice(0, terms.indexOf(timeTerm)), context);
+  // The last bus after 21:00 is the last bus, not the first one after that time.
+  if (context.intent === 'last' && relation === 'leave_at') return [];
   // A deadline needs a destination to arrive at.
   if (relation === 'arrive_by' && context.hasOrigin && !context.hasDestination) return null;
   const instants = resolveTime(timeTerm.expression, period, context);
-  const horizonMs = getDateStartMs(getEventDate(context.nowMs)) + 2 * MS_PER_DAY;
+  const horizonMs = getDayStartMs(context.nowMs) + 2 * MS_PER_DAY;
   if (instants.some((timeMs) => timeMs > horizonMs)) return null;
   return instants.map((timeMs) => ({ relation, timeMs }));
 }

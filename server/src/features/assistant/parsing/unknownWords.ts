@@ -23,6 +23,7 @@ const INTENT_MEANINGS: Meaning[] = [
   'frequency',
   'duration',
   'alight',
+  'stopList',
 ];
 /** A word that was corrected to one of these is more likely a typo than an unknown name. */
 const TRUSTED_CORRECTIONS: Meaning[] = [
@@ -46,6 +47,7 @@ const QUALIFYING_MEANINGS: Meaning[] = [
   'around',
   'until',
   'today',
+  'demonstrative',
   'next',
   'first',
   'last',

@@ -108,4 +108,10 @@ export const ENGLISH_CASES: QuestionCase[] = [
   ['en', 'when is the next match at the arena', null],
   ['en', 'what time is it', null],
   ['en', 'tell me a joke', null],
+  ['en', 'last bus from main gate to the arena after 9pm', ['L1', '22:05', '22:24']],
+  ['en', 'which line goes to the arena and the airport', null],
+  ['en', 'what stops does L4 make', ['Liberté 5', 'Liberté 6', 'Lighthouse']],
+  ['en', 'main gate to the arena at ten past 6pm', ['L1', '18:25', '18:44']],
+  ['en', 'my flight lands at 3pm at the airport, bus to main gate?', ['L2', '15:30', '16:15']],
+  ['en', 'main gate to the arena at nine tonight', ['L1', '21:05', '21:24']],
 ];

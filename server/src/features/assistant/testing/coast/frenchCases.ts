@@ -108,4 +108,9 @@ export const FRENCH_CASES: QuestionCase[] = [
   ['fr', 'a quelle heure ouvre la piscine', null],
   ['fr', 'quel temps fait-il demain', null],
   ['fr', 'qui a gagné le 100 m', null],
+  ['fr', 'prochain bus pour thies', null],
+  ['fr', 'a kelle heure le prochain brt au phare', ['L4', '10:17']],
+  ['fr', 'la piscine c’est quel arret', ['L3', 'Tour de l’Œuf']],
+  ['fr', 'porte principale arene a 7h moins 10 ce soir', ['L1', '19:05', '19:24']],
+  ['fr', 'bus entre la porte principale et l’arene', GATE_TO_ARENA],
 ];
