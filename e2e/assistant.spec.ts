@@ -1,13 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from './harness/fixtures';
-
-async function sendQuestion(page: Page, question: string) {
-  await page.getByRole('textbox', { name: 'Ask Jojo' }).fill(question);
-  await page.getByRole('button', { name: 'Send' }).click();
-}
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { getButton, sendQuestion } from './steps/controls';
 
 test.beforeEach(async ({ app, page }) => {
   await app.open({ time: '10:02' });
@@ -35,8 +27,8 @@ test('acceptance check 10: Offline', async ({ app, page }) => {
   ).toBeVisible();
 });
 
-test('an answer links to its line', async ({ page }) => {
-  await sendQuestion(page, 'L2 from the main gate to the arena after 6pm');
+test('an answer links to its line', async ({ app, page }) => {
+  await sendQuestion(page, app, 'L2 from the main gate to the arena after 6pm');
   await expect(
     page.getByText('Take L2 at 18:08 from Village Main Gate. Get off at Dakar Arena at 18:17.'),
   ).toBeVisible();
@@ -66,19 +58,22 @@ test('an example question has an answer', async ({ page }) => {
   await expect(page.getByText(/^Take .* Get off at Village South at/)).toBeVisible();
 });
 
-test('a typed stop completes the question that Jojo asked back', async ({ page }) => {
-  await sendQuestion(page, 'last bus to the corniche');
+test('a typed stop completes the question that Jojo asked back', async ({ app, page }) => {
+  await sendQuestion(page, app, 'last bus to the corniche');
   await expect(page.getByText('Which stop are you leaving from?')).toBeVisible();
 
-  await sendQuestion(page, 'from the main gate');
+  await sendQuestion(page, app, 'from the main gate');
 
   await expect(
     page.getByText(/^Last shuttle today: .* Village Main Gate\..* Corniche Ouest at/),
   ).toBeVisible();
 });
 
-test('another subject gets the fallback sentence and the matching FAQ entry', async ({ page }) => {
-  await sendQuestion(page, 'can I bring my equipment?');
+test('another subject gets the fallback sentence and the matching FAQ entry', async ({
+  app,
+  page,
+}) => {
+  await sendQuestion(page, app, 'can I bring my equipment?');
 
   await expect(page.getByText("I couldn't find that — check the Lines tab.")).toBeVisible();
   await expect(getButton(page, 'Can I bring my sports equipment?')).toBeVisible();
@@ -87,7 +82,7 @@ test('another subject gets the fallback sentence and the matching FAQ entry', as
 
 test('Retry sends a failed question again', async ({ app, page }) => {
   const restoreRequests = await app.interceptRequests('/assistant', 500);
-  await sendQuestion(page, 'L1 timetable');
+  await sendQuestion(page, app, 'L1 timetable');
   await expect(page.getByText('That didn’t work. Try again.')).toBeVisible();
   await restoreRequests();
 
@@ -97,7 +92,7 @@ test('Retry sends a failed question again', async ({ app, page }) => {
 });
 
 test('a restart clears the chat', async ({ app, page }) => {
-  await sendQuestion(page, 'L1 timetable');
+  await sendQuestion(page, app, 'L1 timetable');
   await expect(page.getByText('Timetable for today:')).toBeVisible();
 
   await app.restart();

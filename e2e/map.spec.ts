@@ -45,6 +45,16 @@ test('dragging the map brings other stops into view', async ({ app, page }) => {
   await expect(page.getByRole('button', { name: 'Stop Dakar Arena' })).toBeVisible();
 });
 
+test('a bus on a zoomed-out map leads to its tracking', async ({ app, page, server }) => {
+  await app.open({ time: '10:20', device: { locationAccess: 'denied' } });
+  await reportBus(server, 'L4-out', 16_000);
+  await page.getByRole('tab', { name: 'Map' }).click();
+
+  await page.getByRole('button', { name: /^Live bus, Line L4/ }).click({ timeout: 45_000 });
+
+  await expect(page.getByRole('button', { name: 'Start tracking' })).toBeVisible();
+});
+
 test('a bus on the map leads to its tracking', async ({ app, page, server }) => {
   await app.open({ time: '10:02' });
   await reportBus(server, 'L2-out', 600);

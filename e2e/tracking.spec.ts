@@ -4,7 +4,8 @@ import { formatDateTime } from '@tukki/transit';
 import { expect, test } from './harness/fixtures';
 import type { TestApp } from './harness/testApp';
 import type { TestServer } from './harness/testServer';
-import { getButton, openTrackSetup, reportApproach, returnHome, trackLine } from './steps/tracking';
+import { getButton } from './steps/controls';
+import { openTrackSetup, reportApproach, returnHome, trackLine } from './steps/tracking';
 
 const UPDATE_INTERVAL_MS = 30_000;
 const SERVER_OWNED_TEXT = 'Works with the app closed';

@@ -3,11 +3,11 @@ import type { Page } from '@playwright/test';
 import demo from '../../dev/network/demo.json';
 import { importAirportTrip } from '../harness/airportTrips';
 import { expect, test } from '../harness/fixtures';
+import { getButton } from '../steps/controls';
 
 const login = demo.logins.airportRider;
 
-const tapButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).last().click();
+const tapButton = (page: Page, name: string) => getButton(page, name).last().click();
 
 test('airport trip', async ({ app, server, page, capture }) => {
   const captureWithText = async (name: string, text: string) => {

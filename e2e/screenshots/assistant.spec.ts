@@ -1,4 +1,5 @@
 import { expect, test } from '../harness/fixtures';
+import { getButton, openTab, sendQuestion } from '../steps/controls';
 
 const QUESTIONS = {
   en: {
@@ -18,25 +19,20 @@ const QUESTIONS = {
 test('assistant', async ({ app, page, capture }) => {
   const questions = QUESTIONS[app.locale];
   const typingIndicator = page.getByRole('progressbar', { name: app.t('assistant.typing') });
-  const tapButton = (name: string) =>
-    page.getByRole('button', { name, exact: true }).last().click();
-  const sendQuestion = async (question: string) => {
-    await page.getByRole('textbox').fill(question);
-    await tapButton(app.t('assistant.send'));
-  };
+  const tapButton = (name: string) => getButton(page, name).last().click();
   const captureReply = async (name: string) => {
     await expect(typingIndicator).toHaveCount(0);
     await capture(name);
   };
   await app.open({ time: '10:02' });
-  await page.getByRole('tab', { name: app.t('common.tabs.Assistant') }).click();
+  await openTab(page, app, 'Assistant');
   await expect(page.getByRole('textbox')).toBeVisible();
   await capture('assistant-empty');
 
-  await sendQuestion(questions.direct);
+  await sendQuestion(page, app, questions.direct);
   await captureReply('assistant-answer');
   const restorePending = await app.interceptRequests('/assistant', 'pending');
-  await sendQuestion(questions.last);
+  await sendQuestion(page, app, questions.last);
   await capture('assistant-typing');
   await restorePending();
 
@@ -48,13 +44,13 @@ test('assistant', async ({ app, page, capture }) => {
   await captureReply('assistant-line-choices');
   await tapButton('L3');
   await captureReply('assistant-timetable');
-  await sendQuestion(questions.change);
+  await sendQuestion(page, app, questions.change);
   await captureReply('assistant-change');
-  await sendQuestion(questions.faq);
+  await sendQuestion(page, app, questions.faq);
   await captureReply('assistant-not-found');
 
   const restoreFailing = await app.interceptRequests('/assistant', 500);
-  await sendQuestion(questions.last);
+  await sendQuestion(page, app, questions.last);
   await captureReply('assistant-error');
   await restoreFailing();
   await app.setDevice({ isOnline: false });

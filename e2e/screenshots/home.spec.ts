@@ -30,6 +30,14 @@ test('home', async ({ app, server, page, capture }) => {
   await expect(page.getByText(app.t('map.location.enable'))).toBeVisible();
   await capture('home-no-location-end-of-service');
 
+  await page.evaluate(() => {
+    tukkiDev.services.location.requestPermission = () => Promise.reject(new Error('test failure'));
+  });
+  await pressButton(page, app.t('map.location.enable'));
+  await expect(page.getByText(app.t('common.actionFailed'))).toBeVisible();
+  await capture('failed-action');
+  await pressButton(page, app.t('common.close'));
+
   await app.setDevice({ isOnline: false, locationAccess: 'blocked' });
   await pressButton(page, app.t('common.retry'));
   await expect(page.getByText(app.t('common.stillOffline'))).toBeVisible();

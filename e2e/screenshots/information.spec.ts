@@ -1,3 +1,5 @@
+import type { Notice } from '@tukki/transit';
+
 import { expect, test } from '../harness/fixtures';
 import { goBack, pressButton, scrollToHeading } from '../steps/controls';
 import { replaceFeed } from '../steps/feed';
@@ -22,7 +24,14 @@ test('FAQ and notices', async ({ app, page, capture }) => {
   await pressButton(page, /^(Roadworks|Travaux)/);
   await capture('notices');
 
+  // A notice without `lineIds` makes its card throw.
+  const malformedNotice = { id: 'N1', validUntil: '2026-12-01T00:00:00Z' } as Notice;
+  await replaceFeed(page, app, { notices: [malformedNotice] });
+  await expect(page.getByText(app.t('common.errorTitle'))).toBeVisible();
+  await capture('render-error');
+
   await replaceFeed(page, app, { notices: [] });
+  await pressButton(page, app.t('common.retry'));
   await expect(page.getByText(app.t('notices.emptyTitle'))).toBeVisible();
   await capture('notices-empty');
 });

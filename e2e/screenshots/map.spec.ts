@@ -4,7 +4,7 @@ import { expect, test } from '../harness/fixtures';
 import type { TestApp } from '../harness/testApp';
 import type { TestServer } from '../harness/testServer';
 import { reportBus } from '../steps/buses';
-import { pressButton } from '../steps/controls';
+import { openTab, pressButton } from '../steps/controls';
 
 const SAINT_LOUIS = { lat: 16.03, lon: -16.49 };
 
@@ -21,15 +21,11 @@ async function showBuses(page: Page, app: TestApp, server: TestServer) {
   }).toPass();
 }
 
-function openTab(page: Page, { t }: TestApp) {
-  return page.getByRole('tab', { name: t('common.tabs.Map') }).click();
-}
-
 test('map with a position', async ({ app, page, server, capture }) => {
   const { t } = app;
   const filterLine = (name: string) => page.getByRole('radio', { name: `${name},` }).click();
   await app.open({ time: '10:02' });
-  await openTab(page, app);
+  await openTab(page, app, 'Map');
   await showBuses(page, app, server);
   await capture('map');
 
@@ -51,7 +47,7 @@ test('map with a position', async ({ app, page, server, capture }) => {
 
 test('map without a usable position', async ({ app, page, server, capture }) => {
   await app.open({ device: { locationAccess: 'denied' } });
-  await openTab(page, app);
+  await openTab(page, app, 'Map');
   await showBuses(page, app, server);
   await capture('map-location-denied');
 
@@ -66,10 +62,10 @@ test('map without a usable position', async ({ app, page, server, capture }) => 
 
 test('map without fresh data', async ({ app, page, capture }) => {
   await app.open();
-  await openTab(page, app);
+  await openTab(page, app, 'Map');
   await app.interceptRequests('/vehicles', 500);
   await app.refresh();
-  await page.getByText(app.t('map.liveFailed')).waitFor();
+  await page.getByText(app.t('transit.liveFailed')).last().waitFor();
   await capture('map-live-failed');
 
   await app.setDevice({ isOnline: false });
@@ -83,9 +79,9 @@ for (const [state, status] of [
   test(`map and departure without a feed: ${state}`, async ({ app, page, capture }) => {
     await app.interceptRequests('/feed', status);
     await app.open();
-    await openTab(page, app);
+    await openTab(page, app, 'Map');
     await capture(`map-${state}`);
-    await page.getByRole('tab', { name: app.t('common.tabs.Departure') }).click();
+    await openTab(page, app, 'Departure');
     await capture(`departure-${state}`);
   });
 }

@@ -1,7 +1,6 @@
 import { expect, test } from '../harness/fixtures';
-import { pressButton, searchNetwork } from '../steps/controls';
+import { getButton, pressButton, searchNetwork } from '../steps/controls';
 import {
-  getButton,
   openTrackSetup,
   refreshUntilVisible,
   reportApproach,
@@ -54,6 +53,10 @@ test('scheduled trackings and the limit', async ({ app, page, server, capture })
   await trackLine(page, app, 'L3');
   await expect(page.getByText(t('tracking.alert.server'))).toBeVisible();
   await capture('track-scheduled-notice');
+  await app.setDevice({ isOnline: false });
+  await page.getByText(t('tracking.alert.offline')).scrollIntoViewIfNeeded();
+  await capture('track-offline');
+  await app.setDevice({ isOnline: true });
   await returnHome(page, app);
   await reportApproach(server, 2300);
   for (const lineName of ['L2', 'L5']) {

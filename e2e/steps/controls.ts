@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 
+import type { TabParamList } from '@/models/navigation';
+
 import type { TestApp } from '../harness/testApp';
+
+/** Returns the buttons whose whole spoken label is `name`. */
+export function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
 
 /** Presses the first button whose spoken label contains `name`. */
 export async function pressButton(page: Page, name: string | RegExp) {
@@ -14,7 +21,7 @@ export async function submitAccreditationNumber(page: Page, app: TestApp, input:
 
 /** Goes from Home to the Lines screen and types `query`. */
 export async function searchNetwork(page: Page, app: TestApp, query: string) {
-  await page.getByRole('button', { name: app.t('home.shortcuts.Lines'), exact: true }).click();
+  await getButton(page, app.t('home.shortcuts.Lines')).click();
   await page.getByRole('searchbox').fill(query);
 }
 
@@ -24,8 +31,17 @@ export async function openLine(page: Page, app: TestApp, name: string) {
   await pressButton(page, new RegExp(`^${app.t('transit.line', { name })},`));
 }
 
+export async function openTab(page: Page, app: TestApp, name: keyof TabParamList) {
+  await page.getByRole('tab', { name: app.t(`common.tabs.${name}`) }).click();
+}
+
+export async function sendQuestion(page: Page, app: TestApp, question: string) {
+  await page.getByRole('textbox', { name: app.t('assistant.inputLabel') }).fill(question);
+  await getButton(page, app.t('assistant.send')).click();
+}
+
 export async function goBack(page: Page, app: TestApp) {
-  await page.getByRole('button', { name: app.t('common.back'), exact: true }).click();
+  await getButton(page, app.t('common.back')).click();
 }
 
 /** Scrolls the screen until the heading `name` is at its top. */

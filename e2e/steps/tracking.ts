@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { reportBus } from './buses';
-import { goBack, openLine } from './controls';
+import { getButton, goBack, openLine } from './controls';
 import type { TestApp } from '../harness/testApp';
 import type { TestServer } from '../harness/testServer';
 
@@ -11,10 +11,6 @@ const STOP_DISTANCE_METERS = 2337;
 /** Reports a bus of L2 `meters` before Village Main Gate; a negative value is past it. */
 export function reportApproach(server: TestServer, meters: number) {
   return reportBus(server, 'L2-out', STOP_DISTANCE_METERS - meters);
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 /** Goes from Home through Line Detail to "Track this line". */
