@@ -10,8 +10,7 @@ import {
   type Timetable,
 } from '@tukki/transit';
 
-/** Many feeds give each side of the road its own stop. */
-const MAX_OPPOSITE_STOP_DISTANCE_METERS = 150;
+import { MAX_PLATFORM_DISTANCE_METERS } from '@/constants/stops';
 
 /** Returns the calls at the line's nearest stop, and those of its other directions next to it. */
 export function getFavouriteCalls(
@@ -24,8 +23,7 @@ export function getFavouriteCalls(
   return line.directions.flatMap((direction) => {
     const boarding = findBoardingStop(timetable, getDirectionCalls(line, direction), nearest.stop);
     const isAdjacent =
-      boarding &&
-      getDistanceMeters(boarding.stop, nearest.stop) <= MAX_OPPOSITE_STOP_DISTANCE_METERS;
+      boarding && getDistanceMeters(boarding.stop, nearest.stop) <= MAX_PLATFORM_DISTANCE_METERS;
     return isAdjacent ? boarding.calls : [];
   });
 }

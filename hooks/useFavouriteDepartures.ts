@@ -21,6 +21,7 @@ import type { DepartureLabel } from '@/models/departureLabel';
 import { getDepartureGroups, type DepartureGroup } from './departureGroups';
 import { getFavouriteCalls } from './favouriteCalls';
 import { isAfterToday } from './lineService';
+import { getRemainingWalkMinutes } from './remainingWalk';
 import { useFormatter } from './useFormatter';
 import { useLiveState } from './useLiveState';
 import { usePosition } from './usePosition';
@@ -72,7 +73,7 @@ export function useFavouriteDepartures(
     departures: Departure[],
     walk: Walk | null,
   ): { text: string; index: number } | null {
-    const walkingMinutes = walk?.walkingMinutes ?? null;
+    const walkingMinutes = getRemainingWalkMinutes(walk);
     if (walkingMinutes === null) return null;
     for (const [index, { timeMs }] of departures.entries()) {
       const leaveInMinutes = getLeaveInMinutes(timeMs, walkingMinutes, nowMs);

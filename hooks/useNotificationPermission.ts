@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { NotificationPermission } from '@/services/notifications';
+import { runAction } from '@/stores/unexpectedError';
 
 import { useServices } from './useServices';
 
@@ -34,10 +35,11 @@ export function useNotificationPermission(): NotificationPermissionState {
       if ((await notifications.getPermission()) !== 'undetermined') return;
       queryClient.setQueryData(QUERY_KEY, await notifications.requestPermission());
     },
-    async enableNotifications() {
-      if (permission === 'blocked') await notifications.openSettings();
-      else await notifications.requestPermission();
-      await refetch();
-    },
+    enableNotifications: () =>
+      runAction(async () => {
+        if (permission === 'blocked') await notifications.openSettings();
+        else await notifications.requestPermission();
+        await refetch();
+      }),
   };
 }

@@ -1,6 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 
 import { useDeviceState, type DeviceState } from '@/dev/controls/deviceState';
+import { useToastStore } from '@/stores/toastStore';
 import { advanceTime, setAppActive, setUpTestPhone } from '@/testing/testPhone';
 
 import { usePosition } from './usePosition';
@@ -33,6 +34,17 @@ it('has the position once the rider grants the permission', async () => {
   await act(() => result.current.requestAccess());
 
   expect(result.current).toMatchObject({ access: 'granted', position: POSITION });
+});
+
+it('asks again on Retry after the system rejected the request', async () => {
+  jest.spyOn(phone.services.location, 'requestPermission').mockRejectedValueOnce(new Error());
+  const result = await renderPosition({ locationAccess: 'undetermined' });
+  await act(() => result.current.requestAccess());
+
+  useToastStore.getState().toast!.onRetry!();
+  await advanceTime();
+
+  expect(result.current.access).toBe('granted');
 });
 
 it('has no position with approximate location', async () => {

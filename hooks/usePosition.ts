@@ -5,6 +5,7 @@ import {
   usePositionStore,
   type PositionState,
 } from '@/stores/positionStore';
+import { runAction } from '@/stores/unexpectedError';
 
 import { useServices } from './useServices';
 
@@ -15,6 +16,9 @@ interface PositionResult extends PositionState {
 
 export function usePosition(): PositionResult {
   const { location } = useServices();
-  const requestAccess = useCallback(() => requestLocationAccess(location), [location]);
+  const requestAccess = useCallback(
+    () => runAction(() => requestLocationAccess(location)),
+    [location],
+  );
   return { ...usePositionStore(), requestAccess };
 }

@@ -6,6 +6,7 @@ import {
   matchReports,
   parseEventTime,
 } from '@/packages/transit/src/testing/fixtures';
+import { createProblem } from '@/testing/fakeApi';
 import { createTestFeed } from '@/testing/feed';
 import { advanceTime, setUpTestPhone } from '@/testing/testPhone';
 
@@ -77,6 +78,14 @@ it("shows the notice of the second bus's line", async () => {
   await openTrip();
 
   expect(screen.getByText('Roadworks')).toBeOnTheScreen();
+});
+
+it('says so when the vehicles poll fails', async () => {
+  phone.api.routes['GET /vehicles'] = createProblem(500);
+
+  await openTrip();
+
+  expect(await screen.findByText('Live times can’t be updated')).toBeOnTheScreen();
 });
 
 it('says so when the timetable no longer has the trip', async () => {

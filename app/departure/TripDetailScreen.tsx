@@ -8,6 +8,7 @@ import { LeaveBanner } from '@/components/departure/LeaveBanner';
 import { LegCard } from '@/components/departure/LegCard';
 import { TripSummary } from '@/components/departure/TripSummary';
 import { FeedGate } from '@/components/transit/FeedGate';
+import { LiveFailureBanner } from '@/components/transit/LiveFailureBanner';
 import { NoticeStrip } from '@/components/transit/NoticeStrip';
 import { StaleFeedBanner } from '@/components/transit/StaleFeedBanner';
 import { Button } from '@/components/ui/Button';
@@ -66,6 +67,7 @@ function TripDetail({ timetable, reference }: TripDetailProps): ReactElement {
       action={action}
     >
       <StaleFeedBanner />
+      <LiveFailureBanner />
       {firstLeg.departure && (
         <LeaveBanner timetable={timetable} departure={firstLeg.departure} nowMs={nowMs} />
       )}

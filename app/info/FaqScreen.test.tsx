@@ -41,6 +41,21 @@ it.each([
   expect(getSpokenLabels(/\?$/)).toEqual([expectedQuestion]);
 });
 
+it('groups the entries by category', async () => {
+  const entry = createEntry('bag', 'Where is my bag?', 'At the desk.');
+  phone.api.feed.faqEntries.unshift({ ...entry, category: 'lost_property' });
+
+  await renderScreen(phone, FaqScreen);
+
+  const texts = screen.getAllByText(/^(Shuttles|Lost property|Where .*)$/);
+  expect(texts.map(({ props }) => props.children)).toEqual([
+    'Shuttles',
+    'Where is the pool?',
+    'Lost property',
+    'Where is my bag?',
+  ]);
+});
+
 it('offers the whole list again when nothing matches', async () => {
   await searchFaq('zzzzzz');
 

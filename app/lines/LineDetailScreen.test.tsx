@@ -166,3 +166,12 @@ it('says so when the line has left the feed', async () => {
 
   expect(screen.getByText('This line no longer runs')).toBeOnTheScreen();
 });
+
+it('names the venues that the line serves', async () => {
+  phone.api.feed.venues = [{ id: 'pool', name_fr: 'Tour de l’Œuf', name_en: 'Aquatics Centre' }];
+  phone.api.feed.lines[0]!.venueIds = ['pool'];
+
+  await renderLine();
+
+  expect(screen.getByText('Aquatics Centre')).toBeOnTheScreen();
+});

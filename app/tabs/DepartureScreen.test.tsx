@@ -32,14 +32,14 @@ async function openDeparture(device = {}) {
   await renderScreen();
 }
 
-async function press(name, role = 'button') {
+async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }
 
 async function chooseDestination(name) {
-  await press(/^To,/);
-  await press(new RegExp(`^${name}, Stop`));
+  await pressControl(/^To,/);
+  await pressControl(new RegExp(`^${name}, Stop`));
 }
 
 function getResultTimes() {
@@ -80,8 +80,8 @@ describe('results', () => {
     await openDeparture();
     await chooseDestination('Stop S3');
 
-    await press('Arrive by', 'radio');
-    await press('Arrive by 11:00');
+    await pressControl('Arrive by', 'radio');
+    await pressControl('Arrive by 11:00');
 
     expect(getResultTimes()).toEqual(['10:30 – 10:50', '10:10 – 10:30']);
   });
@@ -97,10 +97,10 @@ describe('results', () => {
     await openDeparture();
     await chooseDestination('Stop S3');
 
-    await press(/^Day and time/);
-    await press('Wednesday 4 November', 'radio');
-    await press('22 h', 'radio');
-    await press('Leave tomorrow at 22:00');
+    await pressControl(/^Day and time/);
+    await pressControl('Wednesday 4 November', 'radio');
+    await pressControl('22 h', 'radio');
+    await pressControl('Leave tomorrow at 22:00');
 
     expect(screen.getByLabelText(/departs tomorrow at 22:30/)).toBeOnTheScreen();
   });
@@ -109,7 +109,7 @@ describe('results', () => {
     await openDeparture();
     await chooseDestination('Stop S3');
 
-    await press('Later shuttles');
+    await pressControl('Later shuttles');
 
     expect(getResultTimes()).toHaveLength(10);
   });
@@ -149,7 +149,7 @@ describe('results', () => {
     await openDeparture();
     await chooseDestination('Stop S3');
 
-    await press('Swap start and destination');
+    await pressControl('Swap start and destination');
 
     expect(
       screen.getAllByLabelText(/^(From|To),/).map(({ props }) => props.accessibilityLabel),
@@ -196,7 +196,7 @@ describe('picker', () => {
   ])('finds "%s"', async (query, expectedName) => {
     renameStops({ S2: 'Rond-point de l’Amitié', S3: 'Tour de l’Œuf' });
     await openDeparture();
-    await press(/^To,/);
+    await pressControl(/^To,/);
 
     fireEvent.changeText(screen.getByRole('searchbox'), query);
     await advanceTime();
@@ -212,7 +212,7 @@ describe('recent searches', () => {
     await phone.restart();
     await renderScreen();
 
-    await press('Stop S3, From the nearest stop');
+    await pressControl('Stop S3, From the nearest stop');
 
     expect(getResultTimes()[0]).toBe('10:10 – 10:30');
   });

@@ -77,6 +77,15 @@ describe('a favourite line', () => {
     expect(screen.getByText('Leave in 1 min for the 10:10 · then 10:12, 10:14')).toBeOnTheScreen();
   });
 
+  it('does not advise the following shuttle to a rider who stands at the stop', async () => {
+    jest.setSystemTime(parseEventTime('10:19:30'));
+    setPhonePosition(20);
+
+    await renderHomeWithFavourite();
+
+    expect(screen.getByText('Then 10:40, 11:00')).toBeOnTheScreen();
+  });
+
   it('gives no walking advice far from every stop', async () => {
     jest.setSystemTime(parseEventTime('10:05'));
     setPhonePosition(-12_000);

@@ -207,7 +207,7 @@ describe('sheet', () => {
 
     await openMap();
 
-    expect(screen.getByText('Live buses can’t be updated')).toBeOnTheScreen();
+    expect(screen.getByText('Live times can’t be updated')).toBeOnTheScreen();
   });
 
   it('lists a bus that is outside the viewport', async () => {

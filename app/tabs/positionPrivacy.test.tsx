@@ -10,7 +10,7 @@ import { advanceTime, setUpTestPhone } from '@/testing/testPhone';
 
 const phone = setUpTestPhone();
 
-async function press(role, name) {
+async function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(25_000);
 }
@@ -26,10 +26,10 @@ async function recordRequests(position) {
   render(<TabNavigator />, { wrapper: phone.wrapper });
   await advanceTime(25_000);
 
-  await press('tab', 'Map');
-  await press('tab', 'Departure');
-  await press('button', /^To,/);
-  await press('button', /^Stop S3, Stop/);
+  await pressControl('tab', 'Map');
+  await pressControl('tab', 'Departure');
+  await pressControl('button', /^To,/);
+  await pressControl('button', /^Stop S3, Stop/);
   // The fake API numbers the token of each sign-in.
   return JSON.parse(JSON.stringify(phone.api.requests).replace(/token-\d+/g, 'token'));
 }

@@ -8,7 +8,7 @@ import {
   setUpTrackingPhone,
 } from '@/stores/tracking/testing/trackingPhone';
 import { getSpokenLabels, setPhonePosition } from '@/testing/screens';
-import { advanceTime } from '@/testing/testPhone';
+import { advanceTime, setOnline } from '@/testing/testPhone';
 
 import { TrackScreen } from './TrackScreen';
 
@@ -97,6 +97,14 @@ it('says what the rider will miss without notifications, and offers the settings
   await pressButton('Settings');
 
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+it('warns that the server’s alert cannot reach an offline phone', async () => {
+  await renderTrack(await app.track());
+
+  await setOnline(false);
+
+  expect(screen.getByText(/^The alert can’t reach you without a connection/)).toBeOnTheScreen();
 });
 
 it('ends the tracking on Stop', async () => {

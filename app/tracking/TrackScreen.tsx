@@ -8,6 +8,7 @@ import { AlertStatusCard } from '@/components/tracking/AlertStatusCard';
 import { EndedTracking } from '@/components/tracking/EndedTracking';
 import { LocalTrackingBanner } from '@/components/tracking/LocalTrackingBanner';
 import { NotificationsOffBanner } from '@/components/tracking/NotificationsOffBanner';
+import { OfflineAlertBanner } from '@/components/tracking/OfflineAlertBanner';
 import { TrackedStopCard } from '@/components/tracking/TrackedStopCard';
 import { TrackHero } from '@/components/tracking/TrackHero';
 import { FeedGate } from '@/components/transit/FeedGate';
@@ -91,6 +92,7 @@ function RunningTracking({ record, timetable, navigation }: RunningTrackingProps
         <Button variant="tinted" label={t('tracking.trackNext')} onPress={trackNextShuttle} />
       )}
       <NotificationsOffBanner />
+      <OfflineAlertBanner record={record} />
       {isRunningLocally(record) ? (
         <LocalTrackingBanner trackingId={tracking.id} />
       ) : (

@@ -10,6 +10,7 @@ import { LeadTimePicker } from '@/components/tracking/LeadTimePicker';
 import { TrackingLimitSheet } from '@/components/tracking/TrackingLimitSheet';
 import { UntrackableBanner } from '@/components/tracking/UntrackableBanner';
 import { FeedGate } from '@/components/transit/FeedGate';
+import { LiveFailureBanner } from '@/components/transit/LiveFailureBanner';
 import { RemovedScreen } from '@/components/transit/RemovedScreen';
 import { StaleFeedBanner } from '@/components/transit/StaleFeedBanner';
 import { Button } from '@/components/ui/Button';
@@ -31,10 +32,12 @@ function TrackSetup({ timetable, header, route, navigation }: TrackSetupProps): 
   const { t } = useTranslation();
   const { params } = route;
   const selection = useTrackSelection(timetable, params);
-  const { start, isLimitReached, replaceTracking, cancelStart } = useStartTracking((trackingId) => {
-    // The second tap of a double tap finds this screen already replaced.
-    if (navigation.isFocused()) navigation.replace('Track', { trackingId });
-  });
+  const { requestStart, isLimitReached, replaceTracking, cancelStart } = useStartTracking(
+    (trackingId) => {
+      // The second tap of a double tap finds this screen already replaced.
+      if (navigation.isFocused()) navigation.replace('Track', { trackingId });
+    },
+  );
   if (!selection) return <RemovedScreen subject={params.stopId ? 'stop' : 'line'} />;
   if (selection.hasDirectionStep && !selection.isDirectionChosen) {
     return (
@@ -63,13 +66,14 @@ function TrackSetup({ timetable, header, route, navigation }: TrackSetupProps): 
         icon="notifications"
         label={t('tracking.setup.start')}
         isDisabled={status !== 'trackable'}
-        onPress={() => departure && start(createTarget(departure, params))}
+        onPress={() => departure && requestStart(createTarget(departure, params))}
       />
     );
 
   return (
     <Screen header={header} action={action}>
       <StaleFeedBanner />
+      <LiveFailureBanner lineIds={params.lineId ? [params.lineId] : undefined} />
       <SectionTitle title={t('tracking.setup.direction')} />
       <DirectionPicker selection={selection} />
       <SectionTitle title={t('tracking.yourStop')} />

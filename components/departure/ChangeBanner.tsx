@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { getCallStopId, getStop, type JourneyDetail, type Timetable } from '@tukki/transit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ interface ChangeBannerProps {
 /** What to do between the two rides; nothing for a direct trip. */
 export function ChangeBanner({ timetable, journey }: ChangeBannerProps): ReactElement | null {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatDuration, formatWalk, getName } = useFormatter();
   const { legs, footpath, changeMinutes, isChangeAtRisk } = journey;
   const warning = isChangeAtRisk ? t('departure.trip.changeAtRisk') : null;
@@ -34,6 +36,7 @@ export function ChangeBanner({ timetable, journey }: ChangeBannerProps): ReactEl
       icon={footpath ? 'walk' : 'swap-horizontal'}
       title={t(footpath ? 'departure.trip.walkTo' : 'departure.trip.changeAt', { name })}
       message={warning ?? details}
+      onPress={warning ? () => navigation.navigate('StopDetail', { stopId: stop.id }) : undefined}
     />
   );
 }

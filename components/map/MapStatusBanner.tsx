@@ -1,29 +1,18 @@
+import type { Line } from '@tukki/transit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LiveFailureBanner } from '@/components/transit/LiveFailureBanner';
 import { StaleFeedBanner } from '@/components/transit/StaleFeedBanner';
 import { Banner } from '@/components/ui/Banner';
-import type { MapNetwork } from '@/hooks/map/useMapNetwork';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFeed } from '@/hooks/useFeed';
 
-interface MapStatusBannerProps {
-  network: MapNetwork;
-}
-
-/** Explains old data, or why the map shows no bus. */
-export function MapStatusBanner({ network }: MapStatusBannerProps): ReactElement | null {
+/** Explains old data, or why the map shows no bus of `lines`. */
+export function MapStatusBanner({ lines }: { lines: readonly Line[] }): ReactElement {
   const { t } = useTranslation();
-  const { lines, hasLiveFailed, refreshLive } = network;
-  const isFeedStale = useFeed().status === 'stale';
-  const failureMessage = hasLiveFailed && !isFeedStale ? t('map.liveFailed') : null;
-  useAnnouncement(failureMessage);
+  const { status } = useFeed();
 
-  if (isFeedStale) return <StaleFeedBanner />;
-  if (failureMessage) {
-    const action = { label: t('common.retry'), onPress: refreshLive };
-    return <Banner tone="warning" icon="alert-circle" message={failureMessage} action={action} />;
-  }
-  if (lines.some(({ isGeolocated }) => isGeolocated)) return null;
+  if (status === 'stale') return <StaleFeedBanner />;
+  if (lines.some(({ isGeolocated }) => isGeolocated)) return <LiveFailureBanner />;
   return <Banner icon="time-outline" message={t('map.notGeolocated')} />;
 }

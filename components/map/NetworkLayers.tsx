@@ -75,12 +75,7 @@ export function NetworkLayers({
       {buses
         .filter((bus) => isInBounds(bus.position, mountedArea))
         .map((bus) => (
-          <BusMarker
-            key={bus.vehicleId}
-            bus={bus}
-            isCompact={isZoomedOut}
-            onPress={isZoomedOut ? undefined : onBusPress}
-          />
+          <BusMarker key={bus.vehicleId} bus={bus} isCompact={isZoomedOut} onPress={onBusPress} />
         ))}
       {position && <RiderPosition position={position} destination={nearestStop} />}
       {walk && nearestStop && (

@@ -91,7 +91,7 @@ export function NetworkMap({ timetable }: { timetable: Timetable }): ReactElemen
               followSubject(nextLineId === null ? 'rider' : 'line');
             }}
           />
-          <MapStatusBanner network={network} />
+          <MapStatusBanner lines={network.lines} />
         </FontScaleContext>
       </View>
       <View style={[styles.sideControls, { bottom: sheetHeight + SPACING.lg }]}>

@@ -61,5 +61,6 @@ export function TrackedStopCard({ timetable, view }: TrackedStopCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  map: { height: 190, overflow: 'hidden' },
+  // The native map would take the drags that scroll the screen.
+  map: { height: 190, overflow: 'hidden', pointerEvents: 'none' },
 });

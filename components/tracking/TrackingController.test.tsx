@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
 import { expireSession } from '@/stores/sessionLifecycle';
@@ -32,6 +32,18 @@ describe('a tap', () => {
     await advanceTime();
 
     expect(screen.getByText('Arrives at Stop S2 in')).toBeOnTheScreen();
+  });
+
+  it('on the alert closes a sheet that would cover Track', async () => {
+    const id = await app.track();
+    await launchApp();
+    fireEvent.press(screen.getByRole('tab', { name: 'Departure' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'To, Where to?' }));
+
+    tapAlert(id);
+    await advanceTime();
+
+    expect(screen.queryByLabelText('Stop or venue', { includeHiddenElements: true })).toBeNull();
   });
 
   it('on the live activity opens Track on a cold start', async () => {

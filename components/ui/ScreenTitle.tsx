@@ -9,20 +9,13 @@ interface ScreenTitleProps {
   title: string;
   /** Usually an `IconLabel`. */
   subtitle?: ReactNode;
-  leading?: ReactNode;
   trailing?: ReactNode;
 }
 
 /** A large title, placed in a screen's content or in its fixed header. */
-export function ScreenTitle({
-  title,
-  subtitle,
-  leading,
-  trailing,
-}: ScreenTitleProps): ReactElement {
+export function ScreenTitle({ title, subtitle, trailing }: ScreenTitleProps): ReactElement {
   return (
     <View style={styles.row}>
-      {leading}
       <View style={styles.text}>
         <AppText role="heading" variant="title">
           {title}

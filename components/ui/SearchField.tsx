@@ -16,15 +16,9 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (value: string) => void;
-  autoFocus?: boolean;
 }
 
-export function SearchField({
-  label,
-  value,
-  onChangeText,
-  autoFocus,
-}: SearchFieldProps): ReactElement {
+export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colours } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -40,7 +34,6 @@ export function SearchField({
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

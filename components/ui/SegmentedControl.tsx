@@ -34,13 +34,14 @@ export function SegmentedControl<TValue extends string | number>({
   segmentColours,
   style,
 }: SegmentedControlProps<TValue>): ReactElement {
-  const { colours } = useTheme();
+  const { colours, isDark } = useTheme();
   const isStacked = useIsLargeText();
   const { track, text, thumb, selectedText } = segmentColours ?? {
     track: colours.primaryTint,
     text: colours.text,
-    thumb: colours.surface,
-    selectedText: colours.text,
+    // The dark surface is too close to the track to mark the selection.
+    thumb: isDark ? colours.primary : colours.surface,
+    selectedText: isDark ? colours.onPrimary : colours.text,
   };
   return (
     <View

@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +14,7 @@ import { IconButton } from './IconButton';
 interface SheetProps {
   isVisible: boolean;
   title: string;
-  /** Called by the close button, the backdrop and Android's back button. */
+  /** Called by the close button, the backdrop and Android's back button, and on loss of focus. */
   onClose: () => void;
   /** Pass false for a full-height sheet whose children scroll by themselves, without padding. */
   isScrollable?: boolean;
@@ -30,6 +31,12 @@ export function Sheet({
   const { t } = useTranslation();
   const { colours } = useTheme();
   const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+
+  // A modal would stay above the screen that a tapped notification opens.
+  useEffect(() => {
+    if (isVisible) return navigation?.addListener('blur', onClose);
+  }, [isVisible, navigation, onClose]);
   return (
     <Modal
       aria-label={title}

@@ -22,7 +22,7 @@ export interface Camera extends PlanePoint {
 }
 
 /** What the layers of the schematic need to draw themselves. */
-export interface Scene {
+interface Scene {
   /** The plane point at the top left corner of the view. */
   topLeft: PlanePoint;
   metersPerPoint: number;

@@ -8,9 +8,8 @@ import {
   type Venue,
 } from '@tukki/transit';
 
+import { MAX_PLATFORM_DISTANCE_METERS } from '@/constants/stops';
 import type { Endpoint } from '@/models/tripSearch';
-
-const MAX_PLATFORM_DISTANCE_METERS = 150;
 
 export interface ResolvedEndpoint {
   endpoint: Endpoint;
@@ -18,7 +17,6 @@ export interface ResolvedEndpoint {
   stops: Stop[];
 }
 
-/** A feed may give each side of the road its own stop. To the rider they are one. */
 function isSameStation(first: Stop, second: Stop): boolean {
   return (
     first.name_fr === second.name_fr &&
@@ -56,11 +54,11 @@ export function getVenueEndpoints(timetable: Timetable): ResolvedEndpoint[] {
 
 /** Returns each stop, with the platforms of one station as one endpoint. */
 export function getStopEndpoints(timetable: Timetable): ResolvedEndpoint[] {
-  return [...groupBy(timetable.stops, (stop) => stop.name_fr).values()].flatMap((namesakes) => {
+  return [...groupBy(timetable.stops, (stop) => stop.name_fr).values()].flatMap((sameNameStops) => {
     const endpoints: ResolvedEndpoint[] = [];
-    for (const stop of namesakes) {
+    for (const stop of sameNameStops) {
       const isListed = endpoints.some(({ stops }) => stops.includes(stop));
-      if (!isListed) endpoints.push(resolveStop(stop, namesakes));
+      if (!isListed) endpoints.push(resolveStop(stop, sameNameStops));
     }
     return endpoints;
   });

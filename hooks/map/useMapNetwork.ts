@@ -34,8 +34,6 @@ export interface MapNetwork {
   /** The first few of `departures`, preferring those that the rider can reach on foot. */
   featuredDepartures: Departure[];
   nowMs: number;
-  hasLiveFailed: boolean;
-  refreshLive: () => Promise<boolean>;
 }
 
 function getLineStops(timetable: Timetable, line: Line): Stop[] {
@@ -62,7 +60,7 @@ export function useMapNetwork(
   line: Line | null,
   position: Coordinates | null,
 ): MapNetwork {
-  const { vehicles, live, nowMs, hasFailed, refresh } = useLiveState();
+  const { vehicles, live, nowMs } = useLiveState();
   const stops = useMemo(
     () => (line ? getLineStops(timetable, line) : timetable.stops),
     [timetable, line],
@@ -85,7 +83,5 @@ export function useMapNetwork(
     departures,
     featuredDepartures: getFeaturedDepartures(departures, walk, nowMs),
     nowMs,
-    hasLiveFailed: hasFailed,
-    refreshLive: refresh,
   };
 }

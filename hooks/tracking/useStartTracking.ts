@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { playHaptic } from '@/services/haptics';
 import { showToast } from '@/stores/toastStore';
 import { startTracking, stopTracking, type TrackingTarget } from '@/stores/tracking/actions';
+import { runAction } from '@/stores/unexpectedError';
 
 import { useNotificationPermission } from '../useNotificationPermission';
 import { useServices } from '../useServices';
 
 interface StartTrackingState {
-  start: (target: TrackingTarget) => Promise<void>;
+  requestStart: (target: TrackingTarget) => Promise<void>;
   /** True while a start waits for the rider to stop another tracking. */
   isLimitReached: boolean;
   /** Stops the tracking `id` and starts the one that waits. */
@@ -23,7 +24,7 @@ export function useStartTracking(onStarted: (trackingId: string) => void): Start
   const { requestPermission } = useNotificationPermission();
   const [waitingTarget, setWaitingTarget] = useState<TrackingTarget | null>(null);
 
-  async function start(target: TrackingTarget): Promise<void> {
+  async function startWithPermission(target: TrackingTarget): Promise<void> {
     await requestPermission();
     const result = startTracking(services, target);
     setWaitingTarget(result.status === 'limit_reached' ? target : null);
@@ -33,12 +34,15 @@ export function useStartTracking(onStarted: (trackingId: string) => void): Start
     onStarted(result.id);
   }
 
+  const requestStart = (target: TrackingTarget): Promise<void> =>
+    runAction(() => startWithPermission(target));
+
   return {
-    start,
+    requestStart,
     isLimitReached: waitingTarget !== null,
     replaceTracking(id) {
       void stopTracking(services, id);
-      if (waitingTarget) void start(waitingTarget);
+      if (waitingTarget) void requestStart(waitingTarget);
     },
     cancelStart: () => setWaitingTarget(null),
   };

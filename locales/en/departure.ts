@@ -59,7 +59,7 @@ export const departure = {
     walkTo: 'Walk to {{name}}',
     sameStop: 'Same stop',
     changeTime: '{{duration}} to change',
-    changeAtRisk: 'You may miss this connection. Search again for a later one.',
+    changeAtRisk: 'You may miss this connection. See the later shuttles.',
     track: 'Track this {{name}}',
     findAnother: 'Find another shuttle',
     removed: 'This trip no longer runs',

@@ -11,7 +11,6 @@ export const map = {
   noDepartures: 'No shuttle leaves from this stop in the coming days.',
   expand: 'Expand the panel',
   collapse: 'Collapse the panel',
-  liveFailed: 'Live buses can’t be updated',
   notGeolocated: 'No live buses here: times are scheduled',
   noStops: 'No stops yet',
   noStopsMessage: 'They’ll appear here as soon as the timetable is published.',

@@ -44,6 +44,7 @@ export const tracking = {
     title: 'Alert {{minutes}} min before',
     pending: 'Setting up…',
     server: 'Works with the app closed',
+    offline: 'The alert can’t reach you without a connection. Keep an eye on the time.',
     local: 'Set on this phone for {{time}}',
     muted: 'Only while the app is open',
     sent: 'Alert sent',

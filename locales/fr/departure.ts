@@ -62,7 +62,7 @@ export const departure: typeof english = {
     walkTo: 'Marchez jusqu’à {{name}}',
     sameStop: 'Même arrêt',
     changeTime: '{{duration}} pour changer',
-    changeAtRisk: 'Vous risquez de manquer cette correspondance. Relancez la recherche.',
+    changeAtRisk: 'Vous risquez de manquer cette correspondance. Voyez les navettes suivantes.',
     track: 'Suivre cette {{name}}',
     findAnother: 'Chercher une autre navette',
     removed: 'Ce trajet n’est plus assuré',

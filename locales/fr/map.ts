@@ -13,7 +13,6 @@ export const map: typeof english = {
   noDepartures: 'Aucune navette ne part de cet arrêt ces prochains jours.',
   expand: 'Agrandir le panneau',
   collapse: 'Réduire le panneau',
-  liveFailed: 'Le suivi en direct est indisponible',
   notGeolocated: 'Pas de suivi en direct ici : horaires prévus',
   noStops: 'Pas encore d’arrêts',
   noStopsMessage: 'Ils apparaîtront ici dès la publication des horaires.',

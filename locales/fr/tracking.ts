@@ -46,6 +46,7 @@ export const tracking: typeof english = {
     title: 'Alerte {{minutes}}\u00a0min avant',
     pending: 'Activation…',
     server: 'Même si l’appli est fermée',
+    offline: 'Sans connexion, l’alerte ne vous parviendra pas. Surveillez l’heure.',
     local: 'Programmée sur ce téléphone à {{time}}',
     muted: 'Seulement si l’appli est ouverte',
     sent: 'Alerte envoyée',
