@@ -63,7 +63,13 @@ function RunningTracking({ record, timetable, navigation }: RunningTrackingProps
   const title = (
     <View style={styles.title}>
       <LineBadge line={line} />
-      <AppText role="heading" variant="button" colour="onHero" style={styles.headsign}>
+      <AppText
+        role="heading"
+        variant="button"
+        maxScale={1.2}
+        colour="onHero"
+        style={styles.headsign}
+      >
         {formatHeadsign(direction)}
       </AppText>
     </View>

@@ -32,7 +32,11 @@ export function TripPlanner({ timetable }: { timetable: Timetable }): ReactEleme
   );
 
   return (
-    <Screen header={<ScreenTitle title={t('common.tabs.Departure')} trailing={clearButton} />}>
+    <Screen
+      // The results and the suggestions each start scrolled to the top.
+      key={to ? 'results' : 'suggestions'}
+      header={<ScreenTitle title={t('common.tabs.Departure')} trailing={clearButton} />}
+    >
       <EndpointCard
         from={from}
         to={to}

@@ -8,7 +8,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePosition } from '@/hooks/usePosition';
 import { joinDetails, joinSpoken } from '@/locales/text';
@@ -17,6 +18,7 @@ export function HomeTitle({ stops = [] }: { stops?: readonly Stop[] }): ReactEle
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatWalk, getName } = useFormatter();
+  const isLargeText = useIsLargeText();
   const { position } = usePosition();
   const walk = position && findNearestStop(stops, position);
 
@@ -28,7 +30,7 @@ export function HomeTitle({ stops = [] }: { stops?: readonly Stop[] }): ReactEle
           <Touchable
             label={joinSpoken(t('home.nearestStop'), getName(walk.stop), formatWalk(walk))}
             onPress={() => navigation.navigate('StopDetail', { stopId: walk.stop.id })}
-            style={styles.nearestStop}
+            style={isLargeText ? styles.largeNearestStop : styles.nearestStop}
           >
             <IconLabel icon="navigate">
               {joinDetails(getName(walk.stop), formatWalk(walk))}
@@ -50,4 +52,5 @@ export function HomeTitle({ stops = [] }: { stops?: readonly Stop[] }): ReactEle
 const styles = StyleSheet.create({
   // The target grows upwards over the title, to reach the minimum touch size inside its parent.
   nearestStop: { marginTop: -SPACING.xl - 1, paddingTop: SPACING.xl + 1 },
+  largeNearestStop: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -62,13 +62,15 @@ export function Banner({
       )}
     </Touchable>
   );
+  const leadingIcon = title ? (
+    <IconCircle name={icon} tone="accent" size={44} />
+  ) : (
+    <Icon name={icon} size={18} colour={foreground} />
+  );
+
   const content = (
     <>
-      {title && !isLargeText ? (
-        <IconCircle name={icon} tone="accent" size={44} />
-      ) : (
-        <Icon name={icon} size={18} colour={foreground} />
-      )}
+      {!isLargeText && leadingIcon}
       <View style={[styles.text, Boolean(title) && styles.prominentText]}>
         {title ? (
           <AppText variant="row" colour={foreground}>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADII, SPACING, type ColourName } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -41,6 +42,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colours } = useTheme();
+  const isLargeText = useIsLargeText();
   const { background, border, foreground } = VARIANTS[variant];
   return (
     <Touchable
@@ -59,7 +61,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colours[foreground]} />
       ) : (
-        icon && <Icon name={icon} size={18} colour={foreground} />
+        icon && !isLargeText && <Icon name={icon} size={18} colour={foreground} />
       )}
       <AppText
         variant={isCompact ? 'label' : 'button'}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useFontScale';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -20,10 +21,15 @@ interface EmptyStateProps {
 
 /** Fills the free space of its parent and centres itself in it. */
 export function EmptyState({ title, message, icon, action }: EmptyStateProps): ReactElement {
+  const isLargeText = useIsLargeText();
   useAnnouncement(title);
   return (
-    <View style={styles.container}>
-      {icon ? <IconCircle name={icon} size={72} /> : <Mascot size={120} />}
+    <View style={[styles.container, isLargeText && styles.compact]}>
+      {icon ? (
+        <IconCircle name={icon} size={isLargeText ? 56 : 72} />
+      ) : (
+        <Mascot size={isLargeText ? 56 : 120} />
+      )}
       <View style={styles.text}>
         <AppText role="heading" variant="heading" align="center">
           {title}
@@ -47,6 +53,7 @@ const styles = StyleSheet.create({
     gap: SPACING.gutter,
     paddingVertical: SPACING.xxl,
   },
+  compact: { gap: SPACING.md, paddingVertical: SPACING.sm },
   text: { maxWidth: 340, gap: SPACING.xs },
   action: { minWidth: 170, maxWidth: '100%' },
 });

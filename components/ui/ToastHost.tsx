@@ -50,7 +50,10 @@ function ToastView({ message, onRetry }: Toast): ReactElement {
       role="alert"
       entering={FadeIn}
       exiting={FadeOut}
-      style={[styles.toast, { backgroundColor: colours.hero, borderColor: colours.heroOverlay }]}
+      style={[
+        styles.toast,
+        { backgroundColor: colours.hero, borderColor: colours.onHeroSecondary },
+      ]}
     >
       <View style={styles.message}>
         <AppText variant="caption" colour="onHero">

@@ -13,7 +13,7 @@ export const transit: typeof english = {
   leaveNow: 'Partez maintenant',
   tooLateToWalk: 'Trop juste à pied',
   busOnItsWay: 'Navette en route',
-  liveFailed: 'Les horaires en direct sont indisponibles',
+  liveFailed: 'Le direct est indisponible',
   noticeSummary: '{{noticeCount}} infos trafic · {{text}}',
   removed: {
     line: 'Cette ligne ne circule plus',
