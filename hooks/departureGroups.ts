@@ -1,5 +1,6 @@
 import {
   compareDepartures,
+  findMinimum,
   getDepartures,
   getElement,
   groupBy,
@@ -11,6 +12,8 @@ import {
 
 export interface DepartureGroup extends StopCall {
   key: string;
+  /** The shortest of the group's headsigns, since a longer one qualifies a single stop pattern. */
+  headsign: string;
   departures: Departure[];
 }
 
@@ -45,6 +48,8 @@ export function getDepartureGroups(
       .sort(compareDepartures)
       .slice(0, query.limit);
     const { line, direction, stopIndex } = departures[0] ?? getElement(groupCalls, 0);
-    return { key, line, direction, stopIndex, departures };
+    const headsigns = groupCalls.map((call) => call.direction.headsign);
+    const headsign = findMinimum(headsigns, ({ length }) => length) ?? direction.headsign;
+    return { key, headsign, line, direction, stopIndex, departures };
   });
 }

@@ -121,7 +121,7 @@ export function useFavouriteDepartures(
       destinations: groups.map((group) => ({
         key: group.key,
         directionId: group.direction.id,
-        headsignText: formatter.formatHeadsign(group.direction),
+        headsignText: formatter.formatHeadsign(group),
         originText: t('lines.from', { stop: formatter.getName(getCallStop(group)) }),
         label: formatter.getDepartureLabel(getElement(group.departures, 0), nowMs),
       })),

@@ -35,10 +35,9 @@ export function useStopDepartures(timetable: Timetable, stopId: string): StopDes
   });
 
   /** Names the last stop when the headsign alone would not tell two destinations apart. */
-  function getTerminusText({ key, line, direction }: DepartureGroup): string | null {
+  function getTerminusText({ key, line, direction, headsign }: DepartureGroup): string | null {
     const isAmbiguous = groups.some(
-      (other) =>
-        other.key !== key && other.line === line && other.direction.headsign === direction.headsign,
+      (other) => other.key !== key && other.line === line && other.headsign === headsign,
     );
     const terminus = getStop(timetable, getElement(direction.stopIds, -1));
     return isAmbiguous ? t('lines.endsAt', { stop: formatter.getName(terminus) }) : null;
@@ -53,9 +52,9 @@ export function useStopDepartures(timetable: Timetable, stopId: string): StopDes
     key: group.key,
     line: group.line,
     directionId: group.direction.id,
-    title: formatter.formatHeadsign(group.direction),
+    title: formatter.formatHeadsign(group),
     subtitle: joinDetails(getTerminusText(group), getServiceText(group)),
-    spokenTitle: formatter.formatSpokenDirection(group),
+    spokenTitle: formatter.formatSpokenDirection({ line: group.line, direction: group }),
     departures: group.departures.map((departure) => ({
       label: formatter.getDepartureLabel(departure, nowMs),
       trackSetup: getDepartureParams(departure),

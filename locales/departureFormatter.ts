@@ -12,11 +12,13 @@ import type { DepartureLabel } from '@/models/departureLabel';
 import { createDateFormatter } from './dateFormatter';
 import { capitalize, joinSpoken } from './text';
 
+type SpokenDirection = Pick<StopCall, 'line'> & { direction: { headsign: string } };
+
 export interface DepartureFormatter {
   /** "To Dakar Arena". */
   formatHeadsign: (direction: { headsign: string }) => string;
   /** "Line L2 to Dakar Arena". */
-  formatSpokenDirection: (call: Pick<StopCall, 'line' | 'direction'>) => string;
+  formatSpokenDirection: (call: SpokenDirection) => string;
   getDepartureLabel: (departure: Departure, nowMs: number) => DepartureLabel;
 }
 
@@ -57,10 +59,7 @@ export function createDepartureFormatter(t: TFunction): DepartureFormatter {
     }
   }
 
-  function formatSpokenDirection({
-    line,
-    direction,
-  }: Pick<StopCall, 'line' | 'direction'>): string {
+  function formatSpokenDirection({ line, direction }: SpokenDirection): string {
     return t('transit.spoken.direction', { name: line.shortName, headsign: direction.headsign });
   }
 

@@ -33,3 +33,21 @@ it('finds the lines and stops of a venue by its name in the other language', asy
     'Stop S3',
   ]);
 });
+
+it('tells two stops of one name apart by where their buses go', async () => {
+  const feed = createTestFeed([{}, { id: 'L1-in', stopIds: ['S3', 'S4', 'S1'] }], {
+    S1: [0],
+    S2: [3000],
+    S3: [6000],
+    S4: [3000, 30],
+  });
+  feed.stops[3]!.name_en = 'Stop S2';
+  phone.api.feed = feed;
+
+  await renderScreen(phone, LinesScreen);
+
+  expect(getSpokenLabels(/^Stop S2/)).toEqual([
+    'Stop S2, L1 · To Stop S3',
+    'Stop S2, L1 · To Stop S1',
+  ]);
+});

@@ -91,6 +91,18 @@ it('merges the stop patterns that share a destination', async () => {
   ]);
 });
 
+it('heads merged stop patterns with their shortest headsign', async () => {
+  const services = [{ firstDeparture: '10:05' }];
+  phone.api.feed = createTestFeed([
+    {},
+    { id: 'L1-short', headsign: 'Arena (from S2)', stopIds: ['S2', 'S3'], services },
+  ]);
+
+  await renderStop('S2');
+
+  expect(screen.getByText('To Arena')).toBeOnTheScreen();
+});
+
 it('does not tag the last trip of a pattern while another one continues the same way', async () => {
   phone.api.feed = createTestFeed([
     {},

@@ -16,7 +16,8 @@ import { SPACING } from '@/constants/theme';
 import type { MapBus } from '@/hooks/map/mapBuses';
 import type { MapNetwork } from '@/hooks/map/useMapNetwork';
 import { useFormatter } from '@/hooks/useFormatter';
-import { joinSpoken } from '@/locales/text';
+import { usePlatformText } from '@/hooks/usePlatformText';
+import { joinDetails, joinSpoken } from '@/locales/text';
 
 interface MapListSheetProps {
   network: MapNetwork;
@@ -26,8 +27,13 @@ interface MapListSheetProps {
   onClose: () => void;
 }
 
-function StopList({ network: { stops }, position, onStopPress }: MapListSheetProps): ReactElement {
+function StopList({
+  network: { timetable, stops },
+  position,
+  onStopPress,
+}: MapListSheetProps): ReactElement {
   const { formatWalk, getName } = useFormatter();
+  const getPlatformText = usePlatformText(timetable);
   const items = useMemo(
     () =>
       stops
@@ -47,7 +53,7 @@ function StopList({ network: { stops }, position, onStopPress }: MapListSheetPro
         <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
           <ListRow
             title={name}
-            subtitle={walk && formatWalk(walk)}
+            subtitle={joinDetails(walk && formatWalk(walk), getPlatformText(stop))}
             leading={<IconCircle name="bus" />}
             hasChevron
             onPress={() => onStopPress(stop)}
