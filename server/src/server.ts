@@ -27,7 +27,7 @@ export async function startServer(
     startTrackingService(context),
     startVehiclePurge(context),
     startPeriodicTask({
-      name: 'deleteExpiredSessions',
+      name: 'delete expired sessions',
       intervalMs: SESSION_CLEANUP_INTERVAL_MS,
       logger,
       run: sessionStore.deleteExpired,
